@@ -1,5 +1,6 @@
 import type { IconName } from '../types/icon';
 import type { Dimension } from '../types/metric';
+import type { Quantity } from '../types/quantity';
 import type { ReadingType, SourceType } from '../types/reading';
 
 interface SourceTypeDefinition {
@@ -28,6 +29,7 @@ interface ReadingTypeDefinition extends SourceTypeDefinition {
   sourceType: SourceType;
   /** The unit in which values are stored. */
   unit: string;
+  quantity: Quantity;
   /** A reading outside these inclusive bounds is not counted. */
   validRange: readonly [number, number];
 }
@@ -35,28 +37,29 @@ interface ReadingTypeDefinition extends SourceTypeDefinition {
 function defineReadingType(
   sourceType: SourceType,
   unit: string,
+  quantity: Quantity,
   validRange: readonly [number, number],
 ): ReadingTypeDefinition {
-  return { ...SOURCE_TYPES[sourceType], sourceType, unit, validRange };
+  return { ...SOURCE_TYPES[sourceType], sourceType, unit, quantity, validRange };
 }
 
 export const READING_TYPES: Record<ReadingType, ReadingTypeDefinition> = {
-  sleep: defineReadingType('sleep', 'min', [0, 2880]),
-  restingHeartRate: defineReadingType('restingHeartRate', 'bpm', [20, 200]),
-  heartRateVariability: defineReadingType('heartRateVariability', 'ms', [1, 500]),
-  respiratoryRate: defineReadingType('respiratoryRate', 'breaths/min', [3, 60]),
-  wristTemperature: defineReadingType('wristTemperature', '°C', [25, 45]),
-  bloodOxygen: defineReadingType('bloodOxygen', '%', [50, 100]),
-  steps: { ...defineReadingType('activity', 'count', [0, 300_000]), label: 'Steps' },
+  sleep: defineReadingType('sleep', 'min', 'duration', [0, 2880]),
+  restingHeartRate: defineReadingType('restingHeartRate', 'bpm', 'heartRate', [20, 200]),
+  heartRateVariability: defineReadingType('heartRateVariability', 'ms', 'milliseconds', [1, 500]),
+  respiratoryRate: defineReadingType('respiratoryRate', 'breaths/min', 'breathingRate', [3, 60]),
+  wristTemperature: defineReadingType('wristTemperature', '°C', 'temperature', [25, 45]),
+  bloodOxygen: defineReadingType('bloodOxygen', '%', 'percentage', [50, 100]),
+  steps: { ...defineReadingType('activity', 'count', 'steps', [0, 300_000]), label: 'Steps' },
   activeEnergy: {
-    ...defineReadingType('activity', 'kcal', [0, 30_000]),
+    ...defineReadingType('activity', 'kcal', 'energy', [0, 30_000]),
     label: 'Active energy',
     icon: 'fire',
   },
-  walkingSpeed: defineReadingType('walkingSpeed', 'm/s', [0.1, 4]),
-  workouts: defineReadingType('workouts', 'min', [0, 2880]),
-  flightsClimbed: defineReadingType('flightsClimbed', 'count', [0, 5000]),
-  cardioFitness: defineReadingType('cardioFitness', 'ml/(kg·min)', [5, 100]),
+  walkingSpeed: defineReadingType('walkingSpeed', 'm/s', 'speed', [0.1, 4]),
+  workouts: defineReadingType('workouts', 'min', 'duration', [0, 2880]),
+  flightsClimbed: defineReadingType('flightsClimbed', 'count', 'flights', [0, 5000]),
+  cardioFitness: defineReadingType('cardioFitness', 'ml/(kg·min)', 'oxygenUptake', [5, 100]),
 };
 
 export const ALL_READING_TYPES = Object.keys(READING_TYPES) as ReadingType[];

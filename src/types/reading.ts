@@ -49,6 +49,13 @@ export interface Reading extends Measurement {
   importedAt: Instant;
 }
 
+/** A reading with its sort key in All Collected Data. */
+export interface ListedReading extends Reading {
+  wallStart: number;
+  wallEnd: number;
+  rowId: number;
+}
+
 export interface ReadingFilter {
   type: ReadingType | null;
   from: LocalDate | null;

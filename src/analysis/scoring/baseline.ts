@@ -1,0 +1,82 @@
+import { median } from 'd3-array';
+
+import {
+  BASELINE_MINIMUM_DAYS,
+  BASELINE_WINDOW_DAYS,
+  MAD_TO_SD,
+  MINIMUM_SPREAD_FRACTION,
+  MONTH_BASELINE_MINIMUM_DAYS,
+  MONTH_BASELINE_NEWEST_DAY,
+  MONTH_BASELINE_OLDEST_DAY,
+} from '../../constants/analysis';
+import { METRICS } from '../../constants/metrics';
+import type { Baseline, Period } from '../../types/analysis';
+import type { DailyMetric, Metric } from '../../types/metric';
+import type { DateRange, LocalDate } from '../../types/time';
+import { shiftDate } from '../../utils/localDate';
+import type { History } from '../buildHistory';
+import { sliceSeries } from '../history/series';
+
+export function getBaselineRange(period: Period, date: LocalDate): DateRange {
+  return period === '30d'
+    ? {
+        from: shiftDate(date, -MONTH_BASELINE_OLDEST_DAY),
+        to: shiftDate(date, -MONTH_BASELINE_NEWEST_DAY),
+      }
+    : { from: shiftDate(date, -BASELINE_WINDOW_DAYS), to: shiftDate(date, -1) };
+}
+
+export function getBaselineMinimumDays(period: Period): number {
+  return period === '30d' ? MONTH_BASELINE_MINIMUM_DAYS : BASELINE_MINIMUM_DAYS;
+}
+
+export function listBaselineDays(
+  history: History,
+  metric: Metric,
+  period: Period,
+  date: LocalDate,
+): DailyMetric[] {
+  return sliceSeries(history.series[metric], getBaselineRange(period, date)).filter(
+    (day) => day.complete && !history.excludedDates.has(day.date),
+  );
+}
+
+function computeSpreadFloor(metric: Metric, values: readonly number[], center: number): number {
+  const { minimumSpread = 0, relativeFloor } = METRICS[metric];
+  if (relativeFloor === 'none') return minimumSpread;
+  if (relativeFloor === 'nonZeroMedian') {
+    return Math.max(minimumSpread, median(values.filter((value) => value > 0)) ?? 0);
+  }
+  return Math.max(minimumSpread, MINIMUM_SPREAD_FRACTION * Math.abs(center));
+}
+
+export function computeBaseline(
+  history: History,
+  metric: Metric,
+  period: Period,
+  date: LocalDate,
+): Baseline {
+  const values = listBaselineDays(history, metric, period, date).map(({ value }) => value);
+  const center = median(values) ?? 0;
+  const mad = median(values.map((value) => Math.abs(value - center))) ?? 0;
+  return {
+    metric,
+    computedFor: date,
+    median: center,
+    mad,
+    robustSd: Math.max(MAD_TO_SD * mad, computeSpreadFloor(metric, values, center)),
+    daysUsed: values.length,
+    ready: values.length >= getBaselineMinimumDays(period),
+  };
+}
+
+/** Rounded to 9 decimals, so that floating-point error cannot move a value across a threshold. */
+export function computeZScore(value: number, baseline: Baseline): number {
+  return Math.round(((value - baseline.median) / baseline.robustSd) * 1e9) / 1e9;
+}
+
+/** The median ± 1 robust SD, within the values that the metric can take. */
+export function getBand({ metric, median: center, robustSd }: Baseline): [number, number] {
+  const maximum = METRICS[metric].quantity === 'percentage' ? 100 : Infinity;
+  return [Math.max(center - robustSd, 0), Math.min(center + robustSd, maximum)];
+}

@@ -1,0 +1,132 @@
+import type { InputWindow, WallInterval } from '../analysis/aggregation/inputWindows';
+import type { Database } from '../types/dependencies';
+import type { Measurement, Reading, ReadingType, SleepStage, SourceKind } from '../types/reading';
+import { insertRows } from './sql';
+
+const INSERT_COLUMNS = [
+  'id',
+  'type',
+  'value',
+  'unit',
+  'start_at',
+  'end_at',
+  'start_offset',
+  'end_offset',
+  'source_id',
+  'source_name',
+  'source_kind',
+  'sleep_stage',
+  'imported_at',
+  'generation',
+];
+const RETURNING_INTERVAL = 'RETURNING wall_start AS wallStart, wall_end AS wallEnd';
+
+/** A HealthKit sample never changes, so a stored one keeps its fields and its UTC offsets. */
+export async function insertReadings(
+  database: Database,
+  readings: readonly Reading[],
+  generation: number,
+): Promise<void> {
+  const rows = readings.map((reading) => [
+    reading.id,
+    reading.type,
+    reading.value,
+    reading.unit,
+    reading.start,
+    reading.end,
+    reading.startOffset,
+    reading.endOffset,
+    reading.sourceId,
+    reading.sourceName,
+    reading.sourceKind,
+    reading.sleepStage,
+    reading.importedAt,
+    generation,
+  ]);
+  const keepStoredRow = 'ON CONFLICT (id) DO UPDATE SET generation = excluded.generation';
+  await insertRows(database, 'INSERT INTO readings', INSERT_COLUMNS, rows, keepStoredRow);
+}
+
+export async function deleteReadingsById(
+  database: Database,
+  ids: readonly string[],
+): Promise<WallInterval[]> {
+  if (ids.length === 0) return [];
+  return database.getAllAsync(
+    `DELETE FROM readings WHERE id IN (SELECT value FROM json_each(?)) ${RETURNING_INTERVAL}`,
+    [JSON.stringify(ids)],
+  );
+}
+
+/** Deletes the readings from `since` on that the read numbered `generation` did not return. */
+export function deleteUnconfirmedReadings(
+  database: Database,
+  type: ReadingType,
+  generation: number,
+  since: number,
+): Promise<WallInterval[]> {
+  return database.getAllAsync(
+    `DELETE FROM readings WHERE type = ? AND generation < ? AND start_at >= ? ${RETURNING_INTERVAL}`,
+    [type, generation, since],
+  );
+}
+
+export async function deleteReadingsOfType(database: Database, type: ReadingType): Promise<void> {
+  await database.runAsync('DELETE FROM readings WHERE type = ?', [type]);
+}
+
+export async function deleteReadingsBefore(database: Database, wallTime: number): Promise<void> {
+  await database.runAsync('DELETE FROM readings WHERE wall_start < ?1 AND wall_end < ?1', [
+    wallTime,
+  ]);
+}
+
+type MeasurementRow = [
+  value: number | null,
+  start: number,
+  end: number,
+  startOffset: number,
+  endOffset: number,
+  sourceId: string,
+  sourceName: string,
+  sourceKind: SourceKind,
+  sleepStage: SleepStage | null,
+];
+
+function parseMeasurements(json: string): Measurement[] {
+  return (JSON.parse(json) as MeasurementRow[]).map((row) => ({
+    value: row[0] ?? NaN,
+    start: row[1],
+    end: row[2],
+    startOffset: row[3],
+    endOffset: row[4],
+    sourceId: row[5],
+    sourceName: row[6],
+    sourceKind: row[7],
+    sleepStage: row[8],
+  }));
+}
+
+/** One JSON text per type crosses the native boundary much faster than one object per row. */
+export async function loadMeasurements(
+  database: Database,
+  windows: readonly InputWindow[],
+): Promise<Map<ReadingType, Measurement[]>> {
+  const rows = await database.getAllAsync<{ type: ReadingType; json: string }>(
+    `WITH input_windows AS MATERIALIZED (
+       SELECT value ->> 'type' AS type, value ->> 'earliestStart' AS earliest_start,
+              value ->> 'start' AS window_start, value ->> 'end' AS window_end
+       FROM json_each(?)
+     )
+     SELECT type, (
+       SELECT json_group_array(json_array(value, start_at, end_at, start_offset, end_offset,
+                                          source_id, source_name, source_kind, sleep_stage))
+       FROM readings
+       WHERE readings.type = input_windows.type AND wall_start >= earliest_start
+         AND wall_start < window_end AND wall_end >= window_start
+     ) AS json
+     FROM input_windows`,
+    [JSON.stringify(windows)],
+  );
+  return new Map(rows.map(({ type, json }) => [type, parseMeasurements(json)]));
+}
