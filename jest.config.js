@@ -10,7 +10,7 @@ const ES_MODULE_PACKAGES = [
   'immer',
   'react-redux',
   'react-error-boundary',
-  'd3-array',
+  'd3-.*',
   'internmap',
 ];
 
