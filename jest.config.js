@@ -18,6 +18,7 @@ module.exports = {
   preset: 'jest-expo/ios',
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
   testTimeout: 60_000,
 };
