@@ -46,8 +46,7 @@ export function planEventfulDay(plan: DayPlan): Partial<DayPlan> {
     restingHeartRate: plan.restingHeartRate + heartRateRise,
     ...(daysAgo === 1 && { heartRateVariability: 61 }),
     ...([1, 2, 4, 5, 6].includes(daysAgo) && { sleepMinutes: plan.sleepMinutes - 92 }),
-    ...(daysAgo >= 2 && daysAgo <= 6 && planActiveDay(plan)),
-    ...(daysAgo === 1 && { steps: 11_840, activeEnergy: 720, flightsClimbed: 12 }),
+    ...(daysAgo >= 1 && daysAgo <= 6 && planActiveDay(plan)),
   };
 }
 

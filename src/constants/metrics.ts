@@ -7,6 +7,8 @@ export interface MetricDefinition {
   shortLabel: string;
   /** The singular subject of a sentence, where `label` is not one. */
   subject?: string;
+  /** Precedes the value on an Overview row, where the unit alone does not name the metric. */
+  summaryPrefix?: string;
   dimension: Dimension;
   importType: ImportType;
   quantity: Quantity;
@@ -50,6 +52,7 @@ export const METRICS: Record<Metric, MetricDefinition> = {
   restingHeartRate: {
     label: 'Resting heart rate',
     shortLabel: 'Resting',
+    summaryPrefix: 'Resting',
     dimension: 'heart',
     importType: 'restingHeartRate',
     quantity: 'heartRate',
@@ -58,6 +61,7 @@ export const METRICS: Record<Metric, MetricDefinition> = {
   heartRateVariability: {
     label: 'Heart rate variability',
     shortLabel: 'HRV',
+    summaryPrefix: 'HRV',
     dimension: 'heart',
     importType: 'heartRateVariability',
     quantity: 'milliseconds',
@@ -74,6 +78,7 @@ export const METRICS: Record<Metric, MetricDefinition> = {
   wristTemperature: {
     label: 'Wrist temperature',
     shortLabel: 'Temperature',
+    summaryPrefix: 'Temperature',
     dimension: 'vitals',
     importType: 'wristTemperature',
     quantity: 'temperature',
@@ -85,6 +90,7 @@ export const METRICS: Record<Metric, MetricDefinition> = {
   bloodOxygen: {
     label: 'Blood oxygen',
     shortLabel: 'Oxygen',
+    summaryPrefix: 'Oxygen',
     dimension: 'vitals',
     importType: 'bloodOxygen',
     quantity: 'percentage',
@@ -94,6 +100,7 @@ export const METRICS: Record<Metric, MetricDefinition> = {
   bedtimeVariation: {
     label: 'Bedtime variation',
     shortLabel: 'Bedtime',
+    summaryPrefix: 'Bedtime varied by',
     dimension: 'consistency',
     importType: 'sleep',
     quantity: 'duration',
@@ -103,6 +110,7 @@ export const METRICS: Record<Metric, MetricDefinition> = {
   midpointVariation: {
     label: 'Sleep midpoint variation',
     shortLabel: 'Midpoint',
+    summaryPrefix: 'Midpoint varied by',
     dimension: 'consistency',
     importType: 'sleep',
     quantity: 'duration',
@@ -133,6 +141,7 @@ export const METRICS: Record<Metric, MetricDefinition> = {
   workoutMinutes: {
     label: 'Workout time',
     shortLabel: 'Workouts',
+    summaryPrefix: 'Workouts',
     dimension: 'activity',
     importType: 'workouts',
     quantity: 'duration',
@@ -157,6 +166,7 @@ export const METRICS: Record<Metric, MetricDefinition> = {
   walkingSpeed: {
     label: 'Walking speed',
     shortLabel: 'Speed',
+    summaryPrefix: 'Walking',
     dimension: 'activity',
     importType: 'walkingSpeed',
     quantity: 'speed',
@@ -165,6 +175,7 @@ export const METRICS: Record<Metric, MetricDefinition> = {
   cardioFitness: {
     label: 'Cardio fitness',
     shortLabel: 'Fitness',
+    summaryPrefix: 'Cardio fitness',
     dimension: 'activity',
     importType: 'cardioFitness',
     quantity: 'oxygenUptake',

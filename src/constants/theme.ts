@@ -46,3 +46,8 @@ export const sizes = { touchTarget: 44, button: 56, icon: 22, wash: 360 } as con
 
 export const ANIMATION_DURATION_MS = 280;
 export const PRESSED_OPACITY = 0.6;
+export const DISABLED_OPACITY = 0.35;
+
+export const MAXIMUM_FONT_SCALE = 2;
+/** For labels inside a drawing, whose content the spoken summary and the rows repeat. */
+export const MAXIMUM_CHART_FONT_SCALE = 1.3;

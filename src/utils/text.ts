@@ -22,3 +22,12 @@ export function formatList(items: readonly string[]): string {
 export function isolateText(text: string): string {
   return `\u2068${text}\u2069`;
 }
+
+const MAXIMUM_SOURCE_NAME_LENGTH = 40;
+
+/** A device's name for use inside a sentence. It is cut between code points. */
+export function formatSourceName(name: string): string {
+  const characters = [...name];
+  const ellipsis = characters.length > MAXIMUM_SOURCE_NAME_LENGTH ? '…' : '';
+  return isolateText(characters.slice(0, MAXIMUM_SOURCE_NAME_LENGTH).join('') + ellipsis);
+}

@@ -1,0 +1,15 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { MAXIMUM_CHART_FONT_SCALE } from '../../constants/theme';
+import { Text } from '../common/Text';
+
+export function ChartLabel(props: ComponentProps<typeof Text>): ReactElement {
+  return (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      maxFontSizeMultiplier={MAXIMUM_CHART_FONT_SCALE}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../../constants/theme';
+
+interface ScreenBodyProps extends PropsWithChildren, Pick<ScrollViewProps, 'refreshControl'> {
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
+}
+
+/** A screen's scrolling content, clear of the home indicator. */
+export function ScreenBody({ footer, refreshControl, children }: ScreenBodyProps): ReactElement {
+  const bottomInset = useSafeAreaInsets().bottom;
+  return (
+    <>
+      <ScrollView
+        indicatorStyle="white"
+        refreshControl={refreshControl}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: spacing.section + (footer ? 0 : bottomInset) },
+        ]}
+      >
+        {children}
+      </ScrollView>
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.lg) }]}>
+          {footer}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+});

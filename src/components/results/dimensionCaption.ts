@@ -1,0 +1,57 @@
+import { max } from 'd3-array';
+
+import { listScoredMetrics, METRICS } from '../../constants/metrics';
+import { NO_DATA_CHECK_PERMISSIONS } from '../../constants/text';
+import type { ResultView } from '../../store/selectors';
+import type { DimensionState, MetricScore } from '../../types/analysis';
+import { describeSpan, formatScoreValue } from '../../utils/metricText';
+import { capitalize } from '../../utils/text';
+import { findLatestReadingDay, getAvailability, hasOnlyTimeInBed } from './missingData';
+import { describeExpectedDate } from './periodText';
+
+function summarizeScore(view: ResultView, score: MetricScore): string {
+  const { formatter, period } = view;
+  const span = period === 'today' ? describeSpan(view, score.metric, score.date) : '';
+  const words = [
+    METRICS[score.metric].summaryPrefix,
+    formatScoreValue(formatter, score, period),
+    span,
+  ];
+  return capitalize(words.filter(Boolean).join(' '));
+}
+
+function lacksPermissionOrReadings(view: ResultView, { dimension }: DimensionState): boolean {
+  const availabilities = listScoredMetrics(dimension).map((metric) =>
+    getAvailability(view, metric),
+  );
+  return availabilities.includes('noReadings') && !availabilities.includes('available');
+}
+
+function explainMissingData(view: ResultView, state: DimensionState): string {
+  const metrics = listScoredMetrics(state.dimension);
+  if (state.dimension === 'screenTime' && view.settings.screenTimeRevoked)
+    return 'Access was turned off in iOS';
+  if (metrics.every((metric) => getAvailability(view, metric) === 'turnedOff'))
+    return 'Turned off in Settings';
+  if (lacksPermissionOrReadings(view, state)) return NO_DATA_CHECK_PERMISSIONS;
+  if (metrics.some((metric) => METRICS[metric].importType === 'sleep') && hasOnlyTimeInBed(view)) {
+    return 'Only time in bed is recorded';
+  }
+  const latestDate = max(metrics, (metric) => findLatestReadingDay(view, metric)?.date);
+  if (!latestDate) return 'No values yet';
+  const latest = `latest on ${view.formatter.formatDate(latestDate, 'short')}`;
+  return view.period === 'today' ? `No value to compare · ${latest}` : `Too few values · ${latest}`;
+}
+
+/** The line under a dimension's state: its values, when learning ends, or why it has no data. */
+export function getDimensionCaption(view: ResultView, state: DimensionState): string | null {
+  if (state.progress) {
+    return view.date === view.today
+      ? `Ready ${describeExpectedDate(view, state.progress, 'short')}`
+      : null;
+  }
+  if (state.state === 'noData') return explainMissingData(view, state);
+  // Heart's two metrics weigh the same; elsewhere the first is the one that people know.
+  const shownScores = state.metrics.slice(0, state.dimension === 'heart' ? 2 : 1);
+  return shownScores.map((score) => summarizeScore(view, score)).join(' · ');
+}

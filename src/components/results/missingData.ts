@@ -1,0 +1,34 @@
+import { sliceSeries } from '../../analysis/history/series';
+import { getPeriodRange } from '../../analysis/scoring/metricScore';
+import { METRICS } from '../../constants/metrics';
+import { READING_TYPES } from '../../constants/sourceTypes';
+import type { ResultView } from '../../store/selectors';
+import type { DailyMetric, Metric } from '../../types/metric';
+import { shiftDate } from '../../utils/localDate';
+
+export type Availability = 'turnedOff' | 'noReadings' | 'available';
+
+export function getAvailability({ settings, cursors }: ResultView, metric: Metric): Availability {
+  const { importType } = METRICS[metric];
+  if (importType === 'screenTime') return 'available';
+  if (!settings.enabledTypes.includes(READING_TYPES[importType].sourceType)) return 'turnedOff';
+  return cursors.some(({ type, hasReadings }) => type === importType && hasReadings)
+    ? 'available'
+    : 'noReadings';
+}
+
+export function findLatestReadingDay(
+  { history, date }: ResultView,
+  metric: Metric,
+): DailyMetric | undefined {
+  return history.series[metric].findLast((day) => day.date <= date && day.sampleCount > 0);
+}
+
+/** Whether the period has nights with time in bed and none with sleep. */
+export function hasOnlyTimeInBed({ history, period, date }: ResultView): boolean {
+  const range = { from: shiftDate(getPeriodRange(period, date).from, -1), to: date };
+  return (
+    sliceSeries(history.timeInBedOnly, range).length > 0 &&
+    sliceSeries(history.series.sleepDuration, range).length === 0
+  );
+}

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { HealthTypesForm } from '../../components/health/HealthTypesForm';
+import { ALL_SOURCE_TYPES } from '../../constants/sourceTypes';
+
+export function HealthPermissionScreen(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <HealthTypesForm
+      title="Choose what to read"
+      text="Selfsame reads these from Apple Health. It all stays on this iPhone."
+      submitTitle="Continue"
+      initialTypes={ALL_SOURCE_TYPES}
+      onSubmitted={() => navigation.reset({ routes: [{ name: 'FirstImport' }] })}
+    />
+  );
+}
