@@ -1,5 +1,6 @@
 import type { Database } from '../types/dependencies';
 import type { ImportCursor, ImportType } from '../types/reading';
+import type { Checkpoint } from './checkpointRepository';
 
 type CursorRow = Omit<ImportCursor, 'needsReconciliation' | 'hasReadings'> & {
   needsReconciliation: number;
@@ -54,6 +55,17 @@ export async function saveImportCursor(database: Database, cursor: ImportCursor)
 
 export async function clearAnchors(database: Database): Promise<void> {
   await database.runAsync('UPDATE import_cursors SET anchor = NULL', []);
+}
+
+/** A `lastSyncDate` after `today` would make dates complete that were never imported. */
+export async function clampLastSyncs(
+  database: Database,
+  { now, today }: Checkpoint,
+): Promise<void> {
+  await database.runAsync(
+    'UPDATE import_cursors SET last_sync = min(last_sync, ?), last_sync_date = min(last_sync_date, ?)',
+    [now, today],
+  );
 }
 
 export async function deleteImportCursor(database: Database, type: ImportType): Promise<void> {

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { openDatabase } from '../database/openDatabase';
 import type { Database, DatabaseFile } from '../types/dependencies';
 
@@ -9,22 +11,19 @@ export interface DatabaseConnection {
 }
 
 export function createDatabaseConnection(file: DatabaseFile): DatabaseConnection {
-  let opening: Promise<Database> | null = null;
+  // Reading queries bypass the job queue, and one must not reopen a file that is being removed.
+  const enqueue = pLimit(1);
+  let database: Database | null = null;
 
   return {
-    getDatabase() {
-      opening ??= openDatabase(file).catch((error: unknown) => {
-        opening = null;
-        throw error;
-      });
-      return opening;
-    },
+    getDatabase: () => enqueue(async () => (database ??= await openDatabase(file))),
 
-    async removeDatabase() {
-      const database = await opening;
-      opening = null;
-      await database?.closeAsync();
-      await file.remove();
-    },
+    removeDatabase: () =>
+      enqueue(async () => {
+        const openedDatabase = database;
+        database = null;
+        await openedDatabase?.closeAsync();
+        await file.remove();
+      }),
   };
 }

@@ -50,7 +50,9 @@ async function readUnits(
 export async function refreshData(initialContext: ServiceContext): Promise<RefreshResult> {
   const { settings } = initialContext;
   // Before onboarding, and so after Delete all local data, nothing may be written.
-  if (settings.enabledTypes.length === 0) return { settings, results: null, failures: [] };
+  if (!settings.onboarded && settings.enabledTypes.length === 0) {
+    return { settings, results: null, failures: [] };
+  }
 
   const types = listReadingTypes(settings.enabledTypes);
   const time = await beginUpdate(initialContext);

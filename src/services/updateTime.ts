@@ -1,7 +1,7 @@
 import { ALL_READING_TYPES } from '../constants/sourceTypes';
 import { type Checkpoint, loadCheckpoint, saveCheckpoint } from '../database/checkpointRepository';
 import { listDatesAfter } from '../database/dailyMetricRepository';
-import { clearAnchors } from '../database/importCursorRepository';
+import { clampLastSyncs, clearAnchors } from '../database/importCursorRepository';
 import { addPendingDates } from '../database/pendingDateRepository';
 import { runTransaction } from '../database/sql';
 import type { Settings } from '../types/settings';
@@ -56,6 +56,7 @@ export async function beginUpdate({
         ...laterDates,
       ]);
       await clearAnchors(database);
+      await clampLastSyncs(database, time);
     }
     await saveCheckpoint(database, 'update', time);
   });

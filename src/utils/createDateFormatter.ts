@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns';
 
-import { NO_BREAK_SPACE } from '../constants/text';
+import { MISSING_VALUE, NO_BREAK_SPACE } from '../constants/text';
 import { DAY_MINUTES } from '../constants/time';
 import type { Locale } from '../types/locale';
 import type { DateRange, LocalDate } from '../types/time';
@@ -50,6 +50,7 @@ export function createDateFormatter({ languageTag, uses24HourClock }: Locale): D
   }
 
   function formatTime(minuteOfDay: number): string {
+    if (!Number.isFinite(minuteOfDay)) return MISSING_VALUE;
     const minutes = Math.floor(minuteOfDay) % DAY_MINUTES;
     // The date is arbitrary; no zone changes its offset around it.
     const time = new Date(2001, 0, 10, 0, minutes);

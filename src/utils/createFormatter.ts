@@ -24,12 +24,18 @@ export interface Formatter extends DateFormatter {
   formatQuantityRange(quantity: Quantity, low: number, high: number): string;
 }
 
+/** False for NaN too. */
+function isDisplayable(value: number): boolean {
+  return Math.abs(value) < MAXIMUM_DISPLAYED_VALUE;
+}
+
 export function createFormatter(locale: Locale, preferences: UnitPreferences): Formatter {
   const dateFormatter = createDateFormatter(locale);
   const units = getDisplayUnits(preferences);
 
   // iOS lets the user choose separators apart from the region, and Intl does not see that choice.
   function formatNumber(value: number, fractionDigits = 0): string {
+    if (!isDisplayable(value)) return MISSING_VALUE;
     const digits = Math.abs(value).toFixed(fractionDigits);
     const [whole = '', fraction] = digits.split('.');
     const sign = value < 0 && Number(digits) > 0 ? MINUS_SIGN : '';
@@ -51,7 +57,7 @@ export function createFormatter(locale: Locale, preferences: UnitPreferences): F
     value: number,
     fractionDigits = units[quantity].fractionDigits,
   ): QuantityParts {
-    if (!(Math.abs(value) < MAXIMUM_DISPLAYED_VALUE)) return { number: MISSING_VALUE, unit: '' };
+    if (!isDisplayable(value)) return { number: MISSING_VALUE, unit: '' };
     if (quantity === 'timeOfDay') {
       return { number: dateFormatter.formatTime(Math.round(value)), unit: '' };
     }
@@ -75,7 +81,7 @@ export function createFormatter(locale: Locale, preferences: UnitPreferences): F
   }
 
   function qualifyText(quantity: Quantity, text: string): string {
-    return quantity === 'approximateDuration' ? `about ${text}` : text;
+    return quantity === 'approximateDuration' && text !== MISSING_VALUE ? `about ${text}` : text;
   }
 
   function formatQuantityRange(quantity: Quantity, low: number, high: number): string {

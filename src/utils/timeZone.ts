@@ -38,5 +38,6 @@ export function createOffsetLookup(timeZone: string): OffsetLookup | null {
 /** `text` has the form "1/10/2027, 08:12". */
 function parseWallTime(text: string): number {
   const [month = 1, day = 1, year = 1970, hour = 0, minute = 0] = text.split(/\D+/).map(Number);
-  return Date.UTC(year, month - 1, day, hour % 24, minute);
+  // Date.UTC would read the years 0 to 99 as 1900 to 1999.
+  return new Date((hour % 24) * HOUR_MS + minute * MINUTE_MS).setUTCFullYear(year, month - 1, day);
 }
