@@ -1,0 +1,29 @@
+import { US_FORMATTER } from '../../../dev/testing/createTestHistory';
+import { TODAY, YESTERDAY } from '../../../dev/testing/testDates';
+import { describeSpan, describeZScore } from '../metricText';
+
+describe('describeSpan', () => {
+  it.each([
+    ['restingHeartRate', TODAY, 'today'],
+    ['steps', YESTERDAY, 'yesterday'],
+    ['steps', '2027-01-08', 'on Fri, Jan 8'],
+    ['sleepDuration', TODAY, 'last night'],
+    ['sleepDuration', YESTERDAY, 'the night that ended yesterday'],
+    ['bloodOxygen', '2027-01-08', 'the night that ended on Fri, Jan 8'],
+    ['bedtimeVariation', TODAY, 'over the 7\u00A0nights to today'],
+  ] as const)('describes %s on %s as "%s"', (metric, date, expectedText) => {
+    expect(describeSpan({ formatter: US_FORMATTER, today: TODAY }, metric, date)).toBe(
+      expectedText,
+    );
+  });
+});
+
+describe('describeZScore', () => {
+  it.each([
+    [2.14, '2.1\u00A0spreads above your usual'],
+    [-0.05, '0.1\u00A0spreads below your usual'],
+    [0.049, 'Right at your usual'],
+  ])('describes z %d as "%s"', (z, expectedText) => {
+    expect(describeZScore(US_FORMATTER, z)).toBe(expectedText);
+  });
+});
