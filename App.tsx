@@ -17,6 +17,7 @@ import { DependenciesContext } from './src/hooks/useDependencies';
 import { AppRoot } from './src/navigation/AppRoot';
 import { RenderErrorScreen } from './src/screens/RenderError/RenderErrorScreen';
 import { createAppServices } from './src/services/createAppServices';
+import { localeChanged } from './src/store/actions';
 import { createStore } from './src/store/createStore';
 import { pastDateSelected } from './src/store/slices/viewSlice';
 import type { AppDependencies } from './src/types/dependencies';
@@ -35,16 +36,19 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactE
     Poppins_600SemiBold,
   });
 
+  // Starts again from what a launch would show.
+  function handleReset(): void {
+    store.dispatch(pastDateSelected(null));
+    store.dispatch(localeChanged(dependencies.getLocale()));
+  }
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <StatusBar style="light" />
         <DependenciesContext value={context}>
           <Provider store={store}>
-            <ErrorBoundary
-              FallbackComponent={RenderErrorScreen}
-              onReset={() => store.dispatch(pastDateSelected(null))}
-            >
+            <ErrorBoundary FallbackComponent={RenderErrorScreen} onReset={handleReset}>
               {(areFontsLoaded || fontError) && <AppRoot />}
             </ErrorBoundary>
           </Provider>

@@ -17,6 +17,8 @@ const ES_MODULE_PACKAGES = [
 module.exports = {
   preset: 'jest-expo/ios',
   resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['./dev/testing/jestSetup.ts'],
+  clearMocks: true,
   testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],

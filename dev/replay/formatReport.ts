@@ -1,13 +1,11 @@
 import { sort } from 'd3-array';
 
-import { isDifferent } from '../../src/analysis/scoring/classification';
+import { describeDifferingMetrics, describeState } from '../../src/analysis/scoring/stateText';
 import { DIMENSIONS } from '../../src/constants/dimensions';
-import { METRICS } from '../../src/constants/metrics';
 import { ALL_PERIODS, PERIODS } from '../../src/constants/periods';
 import { NOTHING_STANDS_OUT } from '../../src/constants/text';
 import type { DimensionState, Insight, Period, PeriodResult } from '../../src/types/analysis';
 import type { Formatter } from '../../src/utils/createFormatter';
-import { capitalize } from '../../src/utils/text';
 import type { ReplayResult } from './replayExport';
 
 const LABEL_WIDTH = 13;
@@ -46,23 +44,11 @@ export function formatJsonReport({ readingCount, history, analysis }: ReplayResu
   return JSON.stringify(report, null, 2);
 }
 
-function describeState({ dimension, state, progress }: DimensionState): string {
-  if (progress) {
-    return `Learning: ${progress.dayCount} of ${progress.requiredDayCount} days`;
-  }
-  if (isDifferent(state)) {
-    return capitalize(`${dimension === 'consistency' ? 'variation ' : ''}${state} than usual`);
-  }
-  return state === 'usual' ? 'Usual' : 'No data';
-}
-
 function formatDimensionRow(state: DimensionState, formatter: Formatter): string {
   const zScore = state.z === null ? '' : `z ${formatter.formatNumber(state.z, 2).padStart(5)}`;
-  const differences = state.metrics
-    .filter((score) => isDifferent(score.state))
-    .map((score) => `${METRICS[score.metric].label} ${score.state}`);
+  const differences = describeDifferingMetrics(state) ?? '';
   const label = DIMENSIONS[state.dimension].label.padEnd(LABEL_WIDTH);
-  return `${label}${describeState(state).padEnd(STATE_WIDTH)}${zScore}  ${differences.join(', ')}`;
+  return `${label}${describeState(state).padEnd(STATE_WIDTH)}${zScore}  ${differences}`;
 }
 
 function formatPeriod(period: Period, { analysis, formatter }: ReplayResult): string {

@@ -49,5 +49,5 @@ export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.35;
 
 export const MAXIMUM_FONT_SCALE = 2;
-/** For labels inside a drawing, whose content the spoken summary and the rows repeat. */
-export const MAXIMUM_CHART_FONT_SCALE = 1.3;
+/** For titles and values, which are large already, and labels inside a drawing or a control. */
+export const LIMITED_FONT_SCALE = 1.3;

@@ -28,3 +28,11 @@ export function createImpliedValue(
 ): DailyAggregate {
   return { date, metric, value, sampleCount: 0, sourceId: null, sourceName: null, settledAt: null };
 }
+
+/** The newest entry up to `date` that has readings of its own, so not a zero day or a carried one. */
+export function findLatestMeasured<Entry extends DailyAggregate>(
+  series: readonly Entry[],
+  date: LocalDate,
+): Entry | undefined {
+  return series.findLast((entry) => entry.date <= date && entry.sampleCount > 0);
+}

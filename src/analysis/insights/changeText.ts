@@ -3,6 +3,7 @@ import { PERIODS } from '../../constants/periods';
 import type { Insight, MetricScore } from '../../types/analysis';
 import { describeSpan, formatBaselineValue, formatScoreValue } from '../../utils/metricText';
 import { formatCount, uncapitalize } from '../../utils/text';
+import { findLatestMeasured } from '../history/series';
 import { getDirection, listDatesOutsideBand } from '../scoring/classification';
 import type { InsightContext } from './insightContext';
 
@@ -36,10 +37,7 @@ function describeDifference(context: InsightContext, score: MetricScore): string
 /** Most days repeat one reading, so a count of days would overstate the evidence. */
 function describeCarriedChange(context: InsightContext, score: MetricScore): InsightText {
   const { history, formatter } = context;
-  const latest =
-    history.series[score.metric].findLast(
-      ({ date, sampleCount }) => date <= score.date && sampleCount > 0,
-    ) ?? score;
+  const latest = findLatestMeasured(history.series[score.metric], score.date) ?? score;
   const value = formatter.formatQuantity(METRICS[score.metric].quantity, latest.value);
   const date = formatter.formatDate(latest.date, 'short');
   return {

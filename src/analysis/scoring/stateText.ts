@@ -5,8 +5,7 @@ import { capitalize, formatCount } from '../../utils/text';
 import { getDirection, isDifferent, listDatesOutsideBand } from './classification';
 
 export function describeState({ dimension, state, progress }: DimensionState): string {
-  if (progress)
-    return `Learning: ${progress.dayCount} of ${formatCount(progress.requiredDayCount, 'day')}`;
+  if (progress) return `Learning: ${progress.dayCount} of ${progress.requiredDayCount} days`;
   if (!isDifferent(state)) return state === 'usual' ? 'Usual' : 'No data';
   // Consistency measures variation, so a bare "Higher" would read as more consistent.
   return dimension === 'consistency'

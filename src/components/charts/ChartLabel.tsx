@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { MAXIMUM_CHART_FONT_SCALE } from '../../constants/theme';
+import { LIMITED_FONT_SCALE } from '../../constants/theme';
 import { Text } from '../common/Text';
 
 export function ChartLabel(props: ComponentProps<typeof Text>): ReactElement {
@@ -8,7 +8,7 @@ export function ChartLabel(props: ComponentProps<typeof Text>): ReactElement {
     <Text
       variant="caption"
       color="textSecondary"
-      maxFontSizeMultiplier={MAXIMUM_CHART_FONT_SCALE}
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       {...props}
     />
   );

@@ -42,7 +42,12 @@ export function DayStrip({
   const summary = `${label ?? 'Days'}: ${direction} than usual on ${countedCount} of ${formatCount(cells.length, 'day')}`;
 
   return (
-    <View accessible role="img" aria-label={summary} style={styles.strip}>
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      style={[styles.strip, !label && styles.spaced]}
+    >
       <View style={[styles.row, { gap: isWeek ? 6 : 2 }]}>
         {label && <ChartLabel style={styles.label}>{label}</ChartLabel>}
         {cells.map(({ date, isCounted, isMissing }) => (
@@ -84,6 +89,7 @@ export function DayStrip({
 
 const styles = StyleSheet.create({
   strip: { gap: spacing.xs },
+  spaced: { marginVertical: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   dates: { justifyContent: 'space-between', gap: 6 },
   label: { width: 84 },

@@ -9,7 +9,7 @@ import { ChartLabel } from './ChartLabel';
 import type { TrendBand } from './TrendPlot';
 import type { ValueAxis } from './valueAxis';
 
-const HEIGHT = 84;
+const HEIGHT = 96;
 const FLOOR_Y = HEIGHT - 12;
 const INSET = 20;
 const DOT_PITCH = 8;
@@ -65,7 +65,7 @@ export function DotPlot({
               column.map((_, rowIndex) => (
                 <Circle
                   key={`${columnIndex}/${rowIndex}`}
-                  cx={column[0]}
+                  cx={columnIndex * DOT_PITCH}
                   cy={FLOOR_Y - rowIndex * rowPitch}
                   r={3}
                   fill={colors.outline}
@@ -99,6 +99,6 @@ export function DotPlot({
 }
 
 const styles = StyleSheet.create({
-  plot: { height: HEIGHT + 26 },
+  plot: { height: HEIGHT + 26, marginTop: 4 },
   tickLabel: { position: 'absolute', top: HEIGHT + 4, width: LABEL_WIDTH },
 });

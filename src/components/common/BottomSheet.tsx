@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ANIMATION_DURATION_MS, colors, radii, spacing } from '../../constants/theme';
+import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -70,7 +71,7 @@ export function SheetContent({
         >
           {children}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <Footer>{footer}</Footer>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -127,5 +128,4 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 });

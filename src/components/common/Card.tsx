@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 
 interface CardProps extends PropsWithChildren {
-  /** For the one card of a screen that holds its main finding. */
+  /** For the card that should be read first. */
   isHighlighted?: boolean;
 }
 

@@ -10,9 +10,15 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** A message inside a screen. `children` are chips that act on it. */
-export function Notice({ icon, title, text, children }: PropsWithChildren<Message>): ReactElement {
+export function Notice({
+  icon,
+  title,
+  text,
+  isHighlighted,
+  children,
+}: PropsWithChildren<Message & { isHighlighted?: boolean }>): ReactElement {
   return (
-    <Card>
+    <Card isHighlighted={isHighlighted}>
       <View style={styles.row}>
         <Icon name={icon} color="accentText" />
         <View style={styles.content}>
@@ -31,7 +37,7 @@ export function FailureNotice({ failure }: { failure: Failure | null }): ReactEl
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.text}`);
   }, [message]);
-  return message && <Notice {...message} />;
+  return message && <Notice isHighlighted {...message} />;
 }
 
 const styles = StyleSheet.create({

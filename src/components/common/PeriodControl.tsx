@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ALL_PERIODS, PERIODS } from '../../constants/periods';
-import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { colors, LIMITED_FONT_SCALE, radii, sizes, spacing } from '../../constants/theme';
 import type { Period } from '../../types/analysis';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -34,6 +34,7 @@ export function PeriodControl({ period, onChange, isPastDate }: PeriodControlPro
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 variant="label"
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
                 color={isSelected ? 'textInverse' : 'textSecondary'}
                 align="center"
               >

@@ -3,6 +3,7 @@ import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
+import { Footer } from './Footer';
 
 interface ScreenBodyProps extends PropsWithChildren, Pick<ScrollViewProps, 'refreshControl'> {
   /** Stays in view below the scrolling content. */
@@ -25,8 +26,8 @@ export function ScreenBody({ footer, refreshControl, children }: ScreenBodyProps
         {children}
       </ScrollView>
       {footer && (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.lg) }]}>
-          {footer}
+        <View style={{ paddingBottom: Math.max(bottomInset, spacing.lg) }}>
+          <Footer>{footer}</Footer>
         </View>
       )}
     </>
@@ -40,5 +41,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.sm,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 // eslint-disable-next-line no-restricted-imports
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, MAXIMUM_FONT_SCALE, typography } from '../../constants/theme';
+import { colors, LIMITED_FONT_SCALE, MAXIMUM_FONT_SCALE, typography } from '../../constants/theme';
 
 export type ColorName = keyof typeof colors;
 
@@ -21,7 +21,9 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+      maxFontSizeMultiplier={
+        variant === 'value' || variant === 'title' ? LIMITED_FONT_SCALE : MAXIMUM_FONT_SCALE
+      }
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

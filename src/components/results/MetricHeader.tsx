@@ -39,11 +39,13 @@ const styles = StyleSheet.create({
   // The negative margins fit a full-size target into the card's padding.
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
     marginTop: -10,
     marginBottom: -spacing.md,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

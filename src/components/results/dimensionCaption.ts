@@ -4,14 +4,15 @@ import { listScoredMetrics, METRICS } from '../../constants/metrics';
 import { NO_DATA_CHECK_PERMISSIONS } from '../../constants/text';
 import type { ResultView } from '../../store/selectors';
 import type { DimensionState, MetricScore } from '../../types/analysis';
-import { describeSpan, formatScoreValue } from '../../utils/metricText';
+import { formatScoreValue } from '../../utils/metricText';
 import { capitalize } from '../../utils/text';
 import { findLatestReadingDay, getAvailability, hasOnlyTimeInBed } from './missingData';
 import { describeExpectedDate } from './periodText';
+import { describeValueTime } from './valueTime';
 
 function summarizeScore(view: ResultView, score: MetricScore): string {
   const { formatter, period } = view;
-  const span = period === 'today' ? describeSpan(view, score.metric, score.date) : '';
+  const span = period === 'today' ? describeValueTime(view, score.metric, score.date) : '';
   const words = [
     METRICS[score.metric].summaryPrefix,
     formatScoreValue(formatter, score, period),

@@ -1,4 +1,4 @@
-import { sliceSeries } from '../../analysis/history/series';
+import { findLatestMeasured, sliceSeries } from '../../analysis/history/series';
 import { getPeriodRange } from '../../analysis/scoring/metricScore';
 import { METRICS } from '../../constants/metrics';
 import { READING_TYPES } from '../../constants/sourceTypes';
@@ -21,7 +21,7 @@ export function findLatestReadingDay(
   { history, date }: ResultView,
   metric: Metric,
 ): DailyMetric | undefined {
-  return history.series[metric].findLast((day) => day.date <= date && day.sampleCount > 0);
+  return findLatestMeasured(history.series[metric], date);
 }
 
 /** Whether the period has nights with time in bed and none with sleep. */

@@ -13,8 +13,6 @@ import { getRangeEndingOn, shiftDate } from '../../utils/localDate';
 
 type DateBounds = Pick<ReadingFilter, 'from' | 'to'>;
 
-const ALL_DATES_TITLE = 'All dates';
-
 interface DateFilterProps {
   bounds: DateBounds;
   today: LocalDate;
@@ -34,12 +32,12 @@ export function DateFilter({
   const allowedRange = { from: shiftDate(today, -lookbackDays), to: today };
   const range = { from: from ?? allowedRange.from, to: to ?? today };
   const isFiltered = from !== null || to !== null;
-  const title = isFiltered ? formatter.formatDateRange(range) : ALL_DATES_TITLE;
+  const title = isFiltered ? formatter.formatDateRange(range) : 'All dates';
   const presets: [string, DateBounds][] = [
-    [ALL_DATES_TITLE, { from: null, to: null }],
+    ['All', { from: null, to: null }],
     ['Today', getRangeEndingOn(today, 1)],
-    ['Last 7 days', getRangeEndingOn(today, 7)],
-    ['Last 30 days', getRangeEndingOn(today, 30)],
+    ['7 days', getRangeEndingOn(today, 7)],
+    ['30 days', getRangeEndingOn(today, 30)],
   ];
 
   return (

@@ -1,12 +1,17 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { BottomSheet } from '../../components/common/BottomSheet';
 import { Chip } from '../../components/common/Chip';
-import { ChipRow } from '../../components/common/ChipRow';
+import { Icon } from '../../components/common/Icon';
+import { ListCard } from '../../components/common/ListCard';
+import { Text } from '../../components/common/Text';
+import { Touchable } from '../../components/common/Touchable';
 import { ALL_READING_TYPES, READING_TYPES } from '../../constants/sourceTypes';
+import { sizes, spacing } from '../../constants/theme';
 import type { ReadingType } from '../../types/reading';
 
-const ALL_TYPES_TITLE = 'All types';
+const ALL_TYPES_OPTION = { label: 'All types', icon: 'format-list-bulleted' } as const;
 
 interface TypeFilterProps {
   type: ReadingType | null;
@@ -15,11 +20,29 @@ interface TypeFilterProps {
 
 export function TypeFilter({ type, onChange }: TypeFilterProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const title = type ? READING_TYPES[type].label : ALL_TYPES_TITLE;
+  const title = (type ? READING_TYPES[type] : ALL_TYPES_OPTION).label;
 
-  function handleSelect(option: ReadingType | null): void {
-    setIsSheetVisible(false);
-    onChange(option);
+  function renderOption(option: ReadingType | null): ReactElement {
+    const { label, icon } = option ? READING_TYPES[option] : ALL_TYPES_OPTION;
+    function handlePress(): void {
+      setIsSheetVisible(false);
+      onChange(option);
+    }
+    return (
+      <Touchable
+        key={label}
+        aria-label={label}
+        aria-selected={option === type}
+        onPress={handlePress}
+        style={styles.option}
+      >
+        <Icon name={icon} size={20} color="accentText" />
+        <Text variant={option === type ? 'row' : 'lead'} style={styles.label}>
+          {label}
+        </Text>
+        {option === type && <Icon name="check" size={20} />}
+      </Touchable>
+    );
   }
 
   return (
@@ -32,23 +55,18 @@ export function TypeFilter({ type, onChange }: TypeFilterProps): ReactElement {
         onPress={() => setIsSheetVisible(true)}
       />
       <BottomSheet title="Type" isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)}>
-        <ChipRow>
-          <Chip
-            title={ALL_TYPES_TITLE}
-            isSelected={type === null}
-            onPress={() => handleSelect(null)}
-          />
-          {ALL_READING_TYPES.map((option) => (
-            <Chip
-              key={option}
-              icon={READING_TYPES[option].icon}
-              title={READING_TYPES[option].label}
-              isSelected={option === type}
-              onPress={() => handleSelect(option)}
-            />
-          ))}
-        </ChipRow>
+        <ListCard>{[null, ...ALL_READING_TYPES].map(renderOption)}</ListCard>
       </BottomSheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  label: { flex: 1 },
+});

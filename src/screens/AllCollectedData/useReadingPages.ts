@@ -1,13 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { READING_PAGE_SIZE } from '../../constants/readingList';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useDependencies } from '../../hooks/useDependencies';
 import { selectResults } from '../../store/selectors';
 import { toFailure } from '../../store/thunks';
 import type { Failure } from '../../types/failure';
 import type { ListedReading, ReadingFilter } from '../../types/reading';
-
-export const READING_PAGE_SIZE = 100;
 
 interface LoadedPages {
   filter: ReadingFilter;

@@ -13,7 +13,7 @@ import type { ResultView } from '../../store/selectors';
 import type { Metric } from '../../types/metric';
 import { getRangeEndingOn, listDates } from '../../utils/localDate';
 import { DailyValueRow, VALUE_COLUMN_WIDTH } from './DailyValueRow';
-import { CHART_DAYS } from './metricTrend';
+import { buildMetricTrend, CHART_DAYS } from './metricTrend';
 
 /** Above this font scale two value columns no longer fit. */
 const TWO_COLUMN_FONT_SCALE = 1.15;
@@ -34,7 +34,11 @@ export function DailyValueList({
     metrics.findIndex((metric) => metric === chosenMetric),
     0,
   );
-  const columns = hasMetricChips ? metrics.slice(chosenIndex, chosenIndex + 1) : metrics;
+  const shownMetrics = hasMetricChips ? metrics.slice(chosenIndex, chosenIndex + 1) : metrics;
+  const columns = shownMetrics.map((metric) => ({
+    metric,
+    scale: buildMetricTrend(view, metric).scale,
+  }));
   const firstDate = min(metrics, (metric) => view.history.series[metric][0]?.date) ?? view.date;
   const dates = listDates(getRangeEndingOn(view.date, CHART_DAYS + 1))
     .filter((date) => date >= firstDate)
@@ -47,7 +51,7 @@ export function DailyValueList({
           Daily values
         </Text>
         {columns.length > 1 &&
-          columns.map((metric) => (
+          columns.map(({ metric }) => (
             <Text
               key={metric}
               variant="caption"
@@ -65,7 +69,7 @@ export function DailyValueList({
             <Chip
               key={metric}
               title={METRICS[metric].shortLabel}
-              isSelected={columns.includes(metric)}
+              isSelected={shownMetrics.includes(metric)}
               onPress={() => setChosenMetric(metric)}
             />
           ))}
@@ -76,7 +80,7 @@ export function DailyValueList({
           <DailyValueRow
             key={date}
             view={view}
-            metrics={columns}
+            columns={columns}
             date={date}
             onPressDate={() => setNoteSheet({ date, isVisible: true })}
           />

@@ -14,20 +14,22 @@ import { useOpenReadings } from '../../hooks/useOpenReadings';
 import type { ResultView } from '../../store/selectors';
 import type { Metric } from '../../types/metric';
 import type { LocalDate } from '../../types/time';
-import { describeDate, formatScaledValue, getMetricScale } from '../../utils/metricText';
+import { describeDate, formatScaledValue, type MetricScale } from '../../utils/metricText';
 import { capitalize } from '../../utils/text';
 
 export const VALUE_COLUMN_WIDTH = 104;
 
+export interface ValueColumn {
+  metric: Metric;
+  scale: MetricScale;
+}
+
 function ValueCell({
   view,
   metric,
+  scale,
   date,
-}: {
-  view: ResultView;
-  metric: Metric;
-  date: LocalDate;
-}): ReactElement {
+}: ValueColumn & { view: ResultView; date: LocalDate }): ReactElement {
   const { history, formatter } = view;
   const openReadings = useOpenReadings();
   const day = findOnDate(history.series[metric], date);
@@ -42,11 +44,7 @@ function ValueCell({
   const isFinal = !isRunning(history, metric, day);
   const score = isFinal && !METRICS[metric].isUnscored ? scoreDay(history, metric, day) : null;
   const direction = score && isOutsideBand(score.z) ? getDirection(score.z) : null;
-  const value = formatScaledValue(
-    formatter,
-    getMetricScale(metric, score?.baselineValue ?? null),
-    day.value,
-  );
+  const value = formatScaledValue(formatter, scale, day.value);
   const remark = isFinal ? direction : 'so far';
   return (
     <Touchable
@@ -70,14 +68,14 @@ function ValueCell({
 
 interface DailyValueRowProps {
   view: ResultView;
-  metrics: readonly Metric[];
+  columns: readonly ValueColumn[];
   date: LocalDate;
   onPressDate: () => void;
 }
 
 export function DailyValueRow({
   view,
-  metrics,
+  columns,
   date,
   onPressDate,
 }: DailyValueRowProps): ReactElement {
@@ -96,8 +94,8 @@ export function DailyValueRow({
           </Text>
         )}
       </Touchable>
-      {metrics.map((metric) => (
-        <ValueCell key={metric} view={view} metric={metric} date={date} />
+      {columns.map((column) => (
+        <ValueCell key={column.metric} view={view} date={date} {...column} />
       ))}
     </View>
   );
@@ -116,6 +114,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
     minWidth: VALUE_COLUMN_WIDTH,
+    paddingLeft: spacing.xs,
     minHeight: sizes.touchTarget,
   },
 });

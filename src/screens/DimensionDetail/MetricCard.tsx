@@ -13,18 +13,14 @@ import { describeBand, getTrendBand } from '../../components/results/band';
 import { MetricHeader } from '../../components/results/MetricHeader';
 import { describeSourceChange } from '../../components/results/sourceText';
 import { ValueHeadline } from '../../components/results/ValueHeadline';
+import { formatValueTime } from '../../components/results/valueTime';
 import { METRICS } from '../../constants/metrics';
 import { colors, spacing } from '../../constants/theme';
 import { useOpenReadings } from '../../hooks/useOpenReadings';
 import type { ResultView } from '../../store/selectors';
 import type { DailyMetric, Metric } from '../../types/metric';
 import type { LocalDate } from '../../types/time';
-import {
-  describeDate,
-  describeSpan,
-  describeZScore,
-  formatScaledValue,
-} from '../../utils/metricText';
+import { describeDate, describeZScore, formatScaledValue } from '../../utils/metricText';
 import { capitalize, formatCount } from '../../utils/text';
 import { buildMetricTrend, CHART_DAYS } from './metricTrend';
 
@@ -37,18 +33,6 @@ function describeComparison(
   if (METRICS[metric].isUnscored) return 'Shown, not compared';
   const score = scoreDay(view.history, metric, day);
   return score ? describeZScore(view.formatter, score.z) : 'Still learning your usual';
-}
-
-function describeDay(view: ResultView, metric: Metric, date: LocalDate): string {
-  const { isCarriedForward } = METRICS[metric];
-  const readingDay =
-    isCarriedForward &&
-    view.history.series[metric].findLast((day) => day.date <= date && day.sampleCount > 0);
-  const span =
-    readingDay && readingDay.date !== date
-      ? `latest reading, ${describeDate(view, readingDay.date)}`
-      : describeSpan(view, metric, date);
-  return capitalize(span.replace(/^on /, ''));
 }
 
 export function MetricCard({ view, metric }: { view: ResultView; metric: Metric }): ReactElement {
@@ -70,7 +54,7 @@ export function MetricCard({ view, metric }: { view: ResultView; metric: Metric 
     shownDate && hasShownValue ? findOnDate(history.series[metric], shownDate) : undefined;
   const comparison = describeComparison(view, metric, shownDay);
   const caption = shownDate
-    ? [describeDay(view, metric, shownDate), describeDayNote(getDayNote(notes, shownDate))]
+    ? [formatValueTime(view, metric, shownDate), describeDayNote(getDayNote(notes, shownDate))]
         .filter(Boolean)
         .join(' · ')
     : '';

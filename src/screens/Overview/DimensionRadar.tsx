@@ -18,11 +18,11 @@ import type { ResultView } from '../../store/selectors';
 import type { DimensionState } from '../../types/analysis';
 import type { Dimension } from '../../types/metric';
 
-const RADIUS_SHARE_OF_WIDTH = 0.33;
+const RADIUS_SHARE_OF_WIDTH = 0.29;
 const RADIUS_SHARE_OF_HEIGHT = 0.145;
-const LABEL_OFFSET = 20;
+const LABEL_OFFSET = 22;
 /** A side label sits above or below its corner, so it can start this far inside the hexagon. */
-const SIDE_LABEL_OVERLAP = 14;
+const SIDE_LABEL_OVERLAP = 12;
 
 function getLabelStyle(
   axisIndex: number,
@@ -51,6 +51,8 @@ function AxisLabel({
   const { label } = DIMENSIONS[dimension];
   const arrow = state && isDifferent(state.state) ? DIRECTION_ARROWS[state.state] : null;
   const suffix = arrow ?? (canConnect ? '+' : null);
+  // Consistency measures variation, so a bare arrow up would read as more consistent.
+  const title = arrow && dimension === 'consistency' ? `${label} · variation` : label;
 
   return (
     <Touchable
@@ -68,16 +70,15 @@ function AxisLabel({
         color={arrow ? 'text' : 'textSecondary'}
         align="center"
       >
-        {suffix ? label + NO_BREAK_SPACE + suffix : label}
+        {suffix ? title + NO_BREAK_SPACE + suffix : title}
       </ChartLabel>
     </Touchable>
   );
 }
 
 export function DimensionRadar({ view: { result, period } }: { view: ResultView }): ReactElement {
-  const window = useWindowDimensions();
-  const width = window.width - 2 * spacing.gutter;
-  const radius = Math.min(width * RADIUS_SHARE_OF_WIDTH, window.height * RADIUS_SHARE_OF_HEIGHT);
+  const { width, height: windowHeight } = useWindowDimensions();
+  const radius = Math.min(width * RADIUS_SHARE_OF_WIDTH, windowHeight * RADIUS_SHARE_OF_HEIGHT);
   const height = 2 * (radius + LABEL_OFFSET + spacing.md);
 
   const states = useMemo(
@@ -120,7 +121,13 @@ export function DimensionRadar({ view: { result, period } }: { view: ResultView 
 }
 
 const styles = StyleSheet.create({
-  radar: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
+  // The side labels need the gutters too.
+  radar: {
+    alignItems: 'center',
+    marginHorizontal: -spacing.gutter,
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   drawing: { alignItems: 'center', justifyContent: 'center' },
   label: {
     position: 'absolute',

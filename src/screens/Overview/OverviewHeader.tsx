@@ -30,8 +30,7 @@ export function OverviewHeader({ view }: { view: ResultView | null }): ReactElem
         <Text
           role="heading"
           variant="title"
-          numberOfLines={1}
-          adjustsFontSizeToFit
+
           style={styles.title}
         >
           Overview

@@ -1,6 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { type RadarAxis, RadarDrawing } from '../../components/charts/RadarDrawing';
 import { Button } from '../../components/common/Button';
 import { ConfirmationSheet } from '../../components/common/ConfirmationSheet';
 import { ListCard } from '../../components/common/ListCard';
@@ -16,6 +18,11 @@ import { useServiceAction } from '../../hooks/useServiceAction';
 import { selectSettings } from '../../store/selectors';
 import { connectScreenTime, disconnectScreenTime } from '../../store/thunks';
 import { formatCount } from '../../utils/text';
+
+const ILLUSTRATION_AXES: RadarAxis[] = [0.3, -0.2, 0.2, -0.3, 0.1, 2.2].map((z) => ({
+  z,
+  isEmphasized: z > 1,
+}));
 
 const INTROS = {
   disconnected: {
@@ -66,6 +73,9 @@ export function ScreenTimeConnectScreen(): ReactElement {
           </>
         }
       >
+        <View style={styles.illustration}>
+          <RadarDrawing axes={ILLUSTRATION_AXES} radius={72} threshold={1} />
+        </View>
         <PageIntro {...(isActive ? INTROS.connected : inactiveIntro)} />
         <ListCard>
           <ListRow
@@ -102,3 +112,7 @@ export function ScreenTimeConnectScreen(): ReactElement {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { alignItems: 'center' },
+});

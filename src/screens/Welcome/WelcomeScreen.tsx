@@ -7,14 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/common/Button';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { Text } from '../../components/common/Text';
-import { DISCLAIMER } from '../../constants/text';
+import { DISCLAIMER, NO_BREAK_SPACE } from '../../constants/text';
 import { colors, radii, spacing } from '../../constants/theme';
 import { NeutralIllustration, PrivacyIllustration, PurposeIllustration } from './illustrations';
 
 const PANELS = [
   {
     Illustration: PurposeIllustration,
-    title: 'You, compared with you',
+    title: `You, compared with${NO_BREAK_SPACE}you`,
     text: 'See what is different today, this week and this month, against your own usual.',
   },
   {

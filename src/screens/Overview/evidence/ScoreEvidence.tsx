@@ -15,13 +15,14 @@ import { describeBand, getTrendBand } from '../../../components/results/band';
 import { MetricHeader } from '../../../components/results/MetricHeader';
 import { formatPeriodDates } from '../../../components/results/periodText';
 import { ValueHeadline } from '../../../components/results/ValueHeadline';
+import { formatValueTime } from '../../../components/results/valueTime';
 import { METRICS } from '../../../constants/metrics';
 import { spacing } from '../../../constants/theme';
 import { useOpenReadings } from '../../../hooks/useOpenReadings';
 import type { ResultView } from '../../../store/selectors';
 import type { MetricScore } from '../../../types/analysis';
-import { describeSpan, describeZScore, getMetricScale } from '../../../utils/metricText';
-import { capitalize } from '../../../utils/text';
+import { describeZScore, getMetricScale } from '../../../utils/metricText';
+
 import {
   describeBaselineDays,
   describeSourceChanges,
@@ -51,7 +52,7 @@ export function ScoreComparison({
     (day) => day.value,
   );
   const caption = {
-    today: capitalize(describeSpan(view, metric, score.date)),
+    today: formatValueTime(view, metric, score.date),
     '7d': `Average, ${formatPeriodDates(view)}`,
     '30d': `Middle value, ${formatPeriodDates(view)}`,
   }[period];

@@ -24,7 +24,7 @@ export function describeBaselineDays(
     `Your usual comes from ${formatCount(baseline.daysUsed, 'day')} in ${formatter.formatDateRange(range)}.`,
     missingCount > 0 && `${formatCount(missingCount, 'day')} had no value.`,
     excludedCount > 0 && `You left out ${formatCount(excludedCount, 'day')}.`,
-    period === '7d' && 'That is for the latest day: each day is compared with the weeks before it.',
+    period === '7d' && 'Earlier days in the week each have their own.',
   ]
     .filter(Boolean)
     .join(' ');
