@@ -5,7 +5,7 @@
 export const MIGRATIONS: readonly string[] = [
   `
   CREATE TABLE readings (
-    id TEXT NOT NULL UNIQUE,
+    id TEXT NOT NULL,
     type TEXT NOT NULL,
     value REAL,
     unit TEXT NOT NULL,
@@ -20,7 +20,9 @@ export const MIGRATIONS: readonly string[] = [
     imported_at INTEGER NOT NULL,
     generation INTEGER NOT NULL,
     wall_start INTEGER GENERATED ALWAYS AS (start_at + start_offset * 60000) STORED,
-    wall_end INTEGER GENERATED ALWAYS AS (end_at + end_offset * 60000) STORED
+    wall_end INTEGER GENERATED ALWAYS AS (end_at + end_offset * 60000) STORED,
+    start_day INTEGER GENERATED ALWAYS AS (CAST(start_at / 86400000 AS INTEGER)) STORED,
+    UNIQUE (start_day, id)
   );
   CREATE INDEX readings_by_type ON readings (type, wall_start, wall_end);
   CREATE INDEX readings_by_time ON readings (wall_start, wall_end);

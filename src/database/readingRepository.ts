@@ -43,17 +43,30 @@ export async function insertReadings(
     reading.importedAt,
     generation,
   ]);
-  const keepStoredRow = 'ON CONFLICT (id) DO UPDATE SET generation = excluded.generation';
+  const keepStoredRow =
+    'ON CONFLICT (start_day, id) DO UPDATE SET generation = excluded.generation';
   await insertRows(database, 'INSERT INTO readings', INSERT_COLUMNS, rows, keepStoredRow);
 }
 
+/**
+ * Ids are random, so an index on id alone would make each inserted page rewrite the whole index.
+ * It is keyed by day first, and a deletion, which has no date, seeks once in each stored day.
+ */
 export async function deleteReadingsById(
   database: Database,
   ids: readonly string[],
 ): Promise<WallInterval[]> {
   if (ids.length === 0) return [];
   return database.getAllAsync(
-    `DELETE FROM readings WHERE id IN (SELECT value FROM json_each(?)) ${RETURNING_INTERVAL}`,
+    `WITH RECURSIVE days (day) AS (
+       SELECT min(start_day) FROM readings
+       UNION ALL
+       SELECT (SELECT min(start_day) FROM readings WHERE start_day > day) FROM days WHERE day NOT NULL
+     )
+     DELETE FROM readings WHERE rowid IN (
+       SELECT readings.rowid FROM json_each(?) AS deleted CROSS JOIN days CROSS JOIN readings
+       WHERE start_day = day AND readings.id = deleted.value
+     ) ${RETURNING_INTERVAL}`,
     [JSON.stringify(ids)],
   );
 }

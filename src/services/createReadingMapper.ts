@@ -2,6 +2,7 @@ import { READING_TYPES } from '../constants/sourceTypes';
 import type { HealthSample } from '../types/healthSource';
 import type { Reading, ReadingType } from '../types/reading';
 import type { Clock, Instant } from '../types/time';
+import { memoize } from '../utils/memoize';
 import { createOffsetLookup, type OffsetLookup } from '../utils/timeZone';
 
 /** Maps samples to readings, with the UTC offsets of the sample's own zone or else the phone's. */
@@ -12,17 +13,12 @@ export function createReadingMapper(
 ): (sample: HealthSample) => Reading {
   const { unit } = READING_TYPES[type];
   const getPhoneOffset: OffsetLookup = (instant) => clock.getUtcOffset(instant);
-  const lookupsByZone = new Map<string, OffsetLookup>();
-
-  function getOffsetLookup(timeZone: string | null): OffsetLookup {
-    if (timeZone === null) return getPhoneOffset;
-    const lookup = lookupsByZone.get(timeZone) ?? createOffsetLookup(timeZone) ?? getPhoneOffset;
-    lookupsByZone.set(timeZone, lookup);
-    return lookup;
-  }
+  const getZoneLookup = memoize(
+    (timeZone: string) => createOffsetLookup(timeZone) ?? getPhoneOffset,
+  );
 
   return (sample) => {
-    const getOffset = getOffsetLookup(sample.timeZone);
+    const getOffset = sample.timeZone === null ? getPhoneOffset : getZoneLookup(sample.timeZone);
     return {
       id: sample.id,
       type,

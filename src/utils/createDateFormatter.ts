@@ -5,6 +5,7 @@ import { DAY_MINUTES } from '../constants/time';
 import type { Locale } from '../types/locale';
 import type { DateRange, LocalDate } from '../types/time';
 import { getWallMidnight } from './localDate';
+import { memoize } from './memoize';
 
 const DATE_STYLES = {
   /** Jan 9 */
@@ -31,14 +32,13 @@ export interface DateFormatter {
 }
 
 export function createDateFormatter({ languageTag, uses24HourClock }: Locale): DateFormatter {
-  const formats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+  const getFormat = memoize(
+    (style: DateStyle) =>
+      new Intl.DateTimeFormat(languageTag, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+  );
 
   function formatDate(date: LocalDate, style: DateStyle): string {
-    formats[style] ??= new Intl.DateTimeFormat(languageTag, {
-      ...DATE_STYLES[style],
-      timeZone: 'UTC',
-    });
-    return formats[style].format(getWallMidnight(date));
+    return getFormat(style).format(getWallMidnight(date));
   }
 
   function formatDateRange({ from, to }: DateRange): string {

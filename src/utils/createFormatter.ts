@@ -20,7 +20,7 @@ export interface Formatter extends DateFormatter {
   formatNumber(value: number, fractionDigits?: number): string;
   /** `value` is in the stored unit. `fractionDigits` replaces the quantity's own precision. */
   formatQuantityParts(quantity: Quantity, value: number, fractionDigits?: number): QuantityParts;
-  formatQuantity(quantity: Quantity, value: number): string;
+  formatQuantity(quantity: Quantity, value: number, fractionDigits?: number): string;
   formatQuantityRange(quantity: Quantity, low: number, high: number): string;
 }
 
@@ -75,8 +75,8 @@ export function createFormatter(locale: Locale, preferences: UnitPreferences): F
     };
   }
 
-  function formatWithUnit(quantity: Quantity, value: number): string {
-    const { number, unit } = formatQuantityParts(quantity, value);
+  function formatWithUnit(quantity: Quantity, value: number, fractionDigits?: number): string {
+    const { number, unit } = formatQuantityParts(quantity, value, fractionDigits);
     return unit === '' || unit === '%' ? number + unit : number + NO_BREAK_SPACE + unit;
   }
 
@@ -95,7 +95,8 @@ export function createFormatter(locale: Locale, preferences: UnitPreferences): F
     units,
     formatNumber,
     formatQuantityParts,
-    formatQuantity: (quantity, value) => qualifyText(quantity, formatWithUnit(quantity, value)),
+    formatQuantity: (quantity, value, fractionDigits) =>
+      qualifyText(quantity, formatWithUnit(quantity, value, fractionDigits)),
     formatQuantityRange,
   };
 }

@@ -2,6 +2,7 @@ import { formatISO, parseISO } from 'date-fns';
 
 import { DAY_MS, MINUTE_MS } from '../constants/time';
 import type { Clock, DateRange, Instant, LocalDate } from '../types/time';
+import { memoize } from './memoize';
 
 // A "wall time" is a local date and time of day, encoded as the epoch milliseconds of the same
 // date and time in UTC. Every wall day lasts 24 hours, so its arithmetic needs no time zone.
@@ -10,12 +11,12 @@ export function toWallTime(instant: Instant, utcOffset: number): number {
   return instant + utcOffset * MINUTE_MS;
 }
 
-export function getWallMidnight(date: LocalDate): number {
-  return Date.parse(date);
-}
+// Scoring converts the same few hundred dates many thousand times.
+export const getWallMidnight = memoize((date: LocalDate) => Date.parse(date));
+const formatDayNumber = memoize((day: number) => new Date(day * DAY_MS).toISOString().slice(0, 10));
 
 export function getWallDate(wallTime: number): LocalDate {
-  return new Date(wallTime).toISOString().slice(0, 10);
+  return formatDayNumber(Math.floor(wallTime / DAY_MS));
 }
 
 export function getMinuteOfDay(wallTime: number): number {

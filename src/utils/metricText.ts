@@ -38,15 +38,33 @@ export function describeRate(metric: Metric, period: Period): string {
   return span === 'night' ? 'a night' : 'a day';
 }
 
+/** One more digit when the score differs but both values would round to the same number. */
+function getScorePrecision(formatter: Formatter, score: MetricScore): number {
+  const { quantity } = METRICS[score.metric];
+  const readsAlike =
+    formatter.formatQuantity(quantity, score.value) ===
+    formatter.formatQuantity(quantity, score.baselineValue);
+  return formatter.units[quantity].fractionDigits + Number(readsAlike && score.state !== 'usual');
+}
+
 /** "6 h 04 min a night" */
 export function formatScoreValue(formatter: Formatter, score: MetricScore, period: Period): string {
-  const scale = getMetricScale(score.metric, score.baselineValue);
-  const value = formatScaledValue(formatter, scale, score.value);
+  const { quantity, origin } = getMetricScale(score.metric, score.baselineValue);
+  const value = formatter.formatQuantity(
+    quantity,
+    score.value - origin,
+    getScorePrecision(formatter, score),
+  );
   return `${value} ${describeRate(score.metric, period)}`.trim();
 }
 
 export function formatBaselineValue(formatter: Formatter, score: MetricScore): string {
-  return formatter.formatQuantity(METRICS[score.metric].quantity, score.baselineValue);
+  const { quantity } = METRICS[score.metric];
+  return formatter.formatQuantity(
+    quantity,
+    score.baselineValue,
+    getScorePrecision(formatter, score),
+  );
 }
 
 /** "today", "yesterday" or "Sat, Jan 9". */

@@ -1,5 +1,6 @@
-import { HOUR_MS, MINUTE_MS } from '../constants/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../constants/time';
 import type { Instant } from '../types/time';
+import { memoize } from './memoize';
 
 /** Offsets change only on a quarter hour of UTC, so one lookup serves that whole interval. */
 const LOOKUP_INTERVAL_MS = HOUR_MS / 4;
@@ -23,15 +24,15 @@ export function createOffsetLookup(timeZone: string): OffsetLookup | null {
     return null;
   }
 
-  const offsetsByInterval = new Map<Instant, number>();
+  const computeOffset = memoize(
+    (instant: Instant) => (parseWallTime(format.format(instant)) - instant) / MINUTE_MS,
+  );
   return (instant) => {
-    const intervalStart = Math.floor(instant / LOOKUP_INTERVAL_MS) * LOOKUP_INTERVAL_MS;
-    let offset = offsetsByInterval.get(intervalStart);
-    if (offset === undefined) {
-      offset = (parseWallTime(format.format(intervalStart)) - intervalStart) / MINUTE_MS;
-      offsetsByInterval.set(intervalStart, offset);
-    }
-    return offset;
+    // Intl is slow, and on all but two days a year both ends of the day have the same offset.
+    const dayStart = Math.floor(instant / DAY_MS) * DAY_MS;
+    const offset = computeOffset(dayStart);
+    if (offset === computeOffset(dayStart + DAY_MS)) return offset;
+    return computeOffset(Math.floor(instant / LOOKUP_INTERVAL_MS) * LOOKUP_INTERVAL_MS);
   };
 }
 

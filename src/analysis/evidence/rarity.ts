@@ -13,10 +13,12 @@ import { sliceSeries } from '../history/series';
 import { type Deviation, getDeviation, listSharedDates } from '../insights/cooccurrenceInsight';
 import { computeZScore, listBaselineDays } from '../scoring/baseline';
 import { getDirection, listDatesOutsideBand } from '../scoring/classification';
-import { evaluateDimension } from '../scoring/dimensionState';
+import { scoreDimension } from '../scoring/dimensionState';
 import { getPeriodRange, scoreDay, scoreMetric } from '../scoring/metricScore';
 
 const COMPARISON_DAYS = 90;
+/** Shorter, since each day scores every metric of two dimensions while the sheet opens. */
+const COOCCURRENCE_COMPARISON_DAYS = 56;
 const WEEK_DAYS = PERIODS['7d'].dayCount;
 const COMPARISON_WEEKS = Math.floor(COMPARISON_DAYS / WEEK_DAYS);
 
@@ -131,12 +133,12 @@ export function describeCooccurrenceRarity(
 ): string[] {
   const earlierRange = getRangeEndingOn(
     shiftDate(getPeriodRange(period, date).from, -1),
-    COMPARISON_DAYS,
+    COOCCURRENCE_COMPARISON_DAYS,
   );
   const sharedCounts = listDates(earlierRange).flatMap((earlierDate) => {
-    const firstState = evaluateDimension(history, first.dimension, 'today', earlierDate);
-    const secondState = evaluateDimension(history, second.dimension, 'today', earlierDate);
-    if (firstState.z === null || secondState.z === null) return [];
+    const firstState = scoreDimension(history, first.dimension, 'today', earlierDate);
+    const secondState = scoreDimension(history, second.dimension, 'today', earlierDate);
+    if (!firstState || !secondState) return [];
     return listSharedDates(
       getDeviation(firstState, first.direction),
       getDeviation(secondState, second.direction),
@@ -145,6 +147,6 @@ export function describeCooccurrenceRarity(
   if (sharedCounts.length < MINIMUM_RECORD_LENGTHS.day) return [];
   const matchCount = sharedCounts.filter((count) => count > 0).length;
   return [
-    `Before this period, the two appeared together on ${matchCount || 'none'} of ${formatCount(sharedCounts.length, 'day')}`,
+    `Before this period, the two appeared together on ${matchCount || 'none'} of your last ${formatCount(sharedCounts.length, 'day')}`,
   ];
 }

@@ -19,7 +19,10 @@ export interface Deviation {
   dates: LocalDate[];
 }
 
-export function getDeviation({ dimension, days }: DimensionState, direction: Direction): Deviation {
+export function getDeviation(
+  { dimension, days }: Pick<DimensionState, 'dimension' | 'days'>,
+  direction: Direction,
+): Deviation {
   return { dimension, direction, dates: listDatesOutsideBand(days, direction) };
 }
 

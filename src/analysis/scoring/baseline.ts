@@ -1,5 +1,3 @@
-import { median } from 'd3-array';
-
 import {
   BASELINE_MINIMUM_DAYS,
   BASELINE_WINDOW_DAYS,
@@ -41,11 +39,18 @@ export function listBaselineDays(
   );
 }
 
+/** 0 without values. Several times faster than d3's median on the few values of a baseline. */
+export function computeMedian(values: readonly number[]): number {
+  const sorted = new Float64Array(values).sort();
+  const middle = (sorted.length - 1) / 2;
+  return ((sorted[Math.floor(middle)] ?? 0) + (sorted[Math.ceil(middle)] ?? 0)) / 2;
+}
+
 function computeSpreadFloor(metric: Metric, values: readonly number[], center: number): number {
   const { minimumSpread = 0, relativeFloor } = METRICS[metric];
   if (relativeFloor === 'none') return minimumSpread;
   if (relativeFloor === 'nonZeroMedian') {
-    return Math.max(minimumSpread, median(values.filter((value) => value > 0)) ?? 0);
+    return Math.max(minimumSpread, computeMedian(values.filter((value) => value > 0)));
   }
   return Math.max(minimumSpread, MINIMUM_SPREAD_FRACTION * Math.abs(center));
 }
@@ -57,8 +62,8 @@ export function computeBaseline(
   date: LocalDate,
 ): Baseline {
   const values = listBaselineDays(history, metric, period, date).map(({ value }) => value);
-  const center = median(values) ?? 0;
-  const mad = median(values.map((value) => Math.abs(value - center))) ?? 0;
+  const center = computeMedian(values);
+  const mad = computeMedian(values.map((value) => Math.abs(value - center)));
   return {
     metric,
     computedFor: date,

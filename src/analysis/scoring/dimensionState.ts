@@ -1,7 +1,13 @@
 import { mean, rollups, sort } from 'd3-array';
 
 import { listScoredMetrics } from '../../constants/metrics';
-import type { DayScore, DimensionState, MetricScore, Period } from '../../types/analysis';
+import type {
+  DayScore,
+  DimensionState,
+  MetricScore,
+  Period,
+  ScoredState,
+} from '../../types/analysis';
 import type { Dimension } from '../../types/metric';
 import type { LocalDate } from '../../types/time';
 import type { History } from '../buildHistory';
@@ -19,24 +25,42 @@ function computeDailyMeans(scores: readonly MetricScore[]): DayScore[] {
   return sort(means, ({ date }) => date);
 }
 
+type DimensionScore = Pick<DimensionState, 'dimension' | 'metrics' | 'days'> & {
+  z: number;
+  state: ScoredState;
+};
+
+/** Null when none of the dimension's metrics is scored. */
+export function scoreDimension(
+  history: History,
+  dimension: Dimension,
+  period: Period,
+  date: LocalDate,
+): DimensionScore | null {
+  const metrics = listScoredMetrics(dimension).flatMap(
+    (metric) => scoreMetric(history, metric, period, date) ?? [],
+  );
+  if (metrics.length === 0) return null;
+  const z = computeMeanZ(metrics);
+  const days = computeDailyMeans(metrics);
+  return { dimension, z, state: classifyScore(period, z, days), metrics, days };
+}
+
 export function evaluateDimension(
   history: History,
   dimension: Dimension,
   period: Period,
   date: LocalDate,
 ): DimensionState {
-  const metrics = listScoredMetrics(dimension);
-  const scores = metrics.flatMap((metric) => scoreMetric(history, metric, period, date) ?? []);
-  const days = computeDailyMeans(scores);
   const daysAvailable = Math.max(
-    ...metrics.map((metric) => countHistoryDays(history, metric, period, date)),
+    ...listScoredMetrics(dimension).map((metric) =>
+      countHistoryDays(history, metric, period, date),
+    ),
   );
-  const shared = { period, dimension, daysAvailable, metrics: scores, days };
+  const score = scoreDimension(history, dimension, period, date);
+  if (score) return { ...score, period, daysAvailable, progress: null };
 
-  if (scores.length > 0) {
-    const z = computeMeanZ(scores);
-    return { ...shared, z, state: classifyScore(period, z, days), progress: null };
-  }
   const progress = computeLearningProgress(history, dimension, period, date);
-  return { ...shared, z: null, state: progress ? 'learning' : 'noData', progress };
+  const state = progress ? 'learning' : 'noData';
+  return { period, dimension, daysAvailable, z: null, state, progress, metrics: [], days: [] };
 }

@@ -1,4 +1,4 @@
-import { mean, median } from 'd3-array';
+import { mean } from 'd3-array';
 
 import { MONTH_MINIMUM_DAYS, WEEK_MINIMUM_DAYS } from '../../constants/analysis';
 import { METRICS } from '../../constants/metrics';
@@ -9,7 +9,7 @@ import type { DateRange, LocalDate } from '../../types/time';
 import { getRangeEndingOn, shiftDate } from '../../utils/localDate';
 import type { History } from '../buildHistory';
 import { findOnDate, sliceSeries } from '../history/series';
-import { computeBaseline, computeZScore } from './baseline';
+import { computeBaseline, computeMedian, computeZScore } from './baseline';
 import { classifyScore } from './classification';
 
 type Scorer = (history: History, metric: Metric, date: LocalDate) => MetricScore | null;
@@ -89,7 +89,7 @@ const scoreMonth: Scorer = (history, metric, date) => {
   if (!latest || values.length < MONTH_MINIMUM_DAYS) return null;
   const baseline = computeBaseline(history, metric, '30d', date);
   if (!baseline.ready) return null;
-  const value = median(values, (day) => day.value) ?? 0;
+  const value = computeMedian(values.map((day) => day.value));
   const z = computeZScore(value, baseline);
   const days = values.map((day) => ({ date: day.date, z: computeZScore(day.value, baseline) }));
   const state = classifyScore('30d', z, days);

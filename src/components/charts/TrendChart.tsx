@@ -80,7 +80,8 @@ export function TrendChart({
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, role="slider" does not set the adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={summary}
       aria-valuetext={selectionText}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

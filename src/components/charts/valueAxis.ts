@@ -34,8 +34,10 @@ export function buildValueAxis(
 
   const [smallest = 0, largest = 0] = extent(values, convertValue);
   // Equal values still need an axis, and one finer than the displayed precision would mislead.
-  const minimumSpan = isInHours ? 1 : 2 * 10 ** -unit.fractionDigits;
-  const start = startsAtZero ? 0 : Math.min(smallest, largest - minimumSpan);
+  const minimumSpan = isInHours ? 1 : TICK_COUNT * 10 ** -unit.fractionDigits;
+  const lowestStart =
+    quantity === 'timeOfDay' || quantity === 'temperatureDifference' ? -Infinity : 0;
+  const start = startsAtZero ? 0 : Math.max(Math.min(smallest, largest - minimumSpan), lowestStart);
   const [low, high] = nice(start, Math.max(largest, start + minimumSpan), TICK_COUNT);
   const tickValues = ticks(low, high, TICK_COUNT);
 

@@ -10,7 +10,7 @@ import {
 } from '../../../dev/testing/createTestApp';
 import { findDimensionState, findInsight } from '../../../dev/testing/createTestHistory';
 import { listNonEmptyTables, loadTableRows } from '../../../dev/testing/tableRows';
-import { TemporaryDatabaseFile } from '../../../dev/testing/TemporaryDatabaseFile';
+import { TemporaryDatabaseFile } from '../../../dev/node/TemporaryDatabaseFile';
 import { createAppServices } from '../../services/createAppServices';
 import { MIGRATIONS } from '../migrations';
 import { openDatabase } from '../openDatabase';

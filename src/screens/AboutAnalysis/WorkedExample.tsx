@@ -1,6 +1,6 @@
-import { median } from 'd3-array';
 import type { ReactElement } from 'react';
 
+import { computeMedian } from '../../analysis/scoring/baseline';
 import { DotPlot } from '../../components/charts/DotPlot';
 import { Legend } from '../../components/charts/Legend';
 import { buildValueAxis } from '../../components/charts/valueAxis';
@@ -20,8 +20,8 @@ const EXAMPLE_VALUE = 64;
 
 export function WorkedExample(): ReactElement {
   const formatter = useAppSelector(selectFormatter);
-  const center = median(BASELINE_VALUES) ?? 0;
-  const mad = median(BASELINE_VALUES, (value) => Math.abs(value - center)) ?? 0;
+  const center = computeMedian(BASELINE_VALUES);
+  const mad = computeMedian(BASELINE_VALUES.map((value) => Math.abs(value - center)));
   const robustSd = MAD_TO_SD * mad;
   const z = (EXAMPLE_VALUE - center) / robustSd;
   const spreadText = formatter.formatNumber(robustSd, 1);

@@ -8,7 +8,7 @@ describe('Dimension Detail', () => {
 
     await press(/^Heart, /);
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /^Today, 66.bpm/ });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^Today, 66.bpm/ });
     expect(screen.getByText('4.0 spreads above your usual')).toBeOnTheScreen();
     expect(screen.getByText('Your usual: 59–61 bpm, from 20 days')).toBeOnTheScreen();
   });
@@ -25,11 +25,11 @@ describe('Dimension Detail', () => {
     await renderOverview('highHeartRateToday');
     await press('Open Heart');
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /^Yesterday, 60.bpm/ });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^Yesterday, 60.bpm/ });
   });
 
   it('shows a running total as so far', async () => {

@@ -44,7 +44,9 @@ describe('looking back', () => {
 
     await press(/^History/, /^Friday, Jan 8/, 'Open Heart');
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /^Fri, Jan 8, 61.bpm/ });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+      text: /^Fri, Jan 8, 61.bpm/,
+    });
     expect(screen.queryByText(/66/)).toBeNull();
   });
 

@@ -2,7 +2,7 @@ import { WATCH } from '../../../dev/history/sources';
 import { createDailySamples } from '../../../dev/testing/createSample';
 import { NO_FILTER } from '../../../dev/testing/createTestApp';
 import { listNonEmptyTables } from '../../../dev/testing/tableRows';
-import { TemporaryDatabaseFile } from '../../../dev/testing/TemporaryDatabaseFile';
+import { TemporaryDatabaseFile } from '../../../dev/node/TemporaryDatabaseFile';
 import { ScreenTimeSourceError } from '../../types/screenTime';
 import { CanceledError } from '../serviceContext';
 import { DEFAULT_SETTINGS } from '../settings';

@@ -6,7 +6,7 @@ import {
   type SamplesByType,
   type TestApp,
 } from '../../../dev/testing/createTestApp';
-import type { TemporaryDatabaseFile } from '../../../dev/testing/TemporaryDatabaseFile';
+import type { TemporaryDatabaseFile } from '../../../dev/node/TemporaryDatabaseFile';
 import { ALL_SOURCE_TYPES } from '../../constants/sourceTypes';
 import { DAY_MS } from '../../constants/time';
 import type { ReadingType } from '../../types/reading';

@@ -9,7 +9,7 @@ import {
   NO_FILTER,
   requireResults,
 } from '../../../dev/testing/createTestApp';
-import { TemporaryDatabaseFile } from '../../../dev/testing/TemporaryDatabaseFile';
+import { TemporaryDatabaseFile } from '../../../dev/node/TemporaryDatabaseFile';
 import { getStorageErrorCode } from '../../database/storageErrors';
 import { createAppServices } from '../createAppServices';
 import { DEFAULT_SETTINGS } from '../settings';

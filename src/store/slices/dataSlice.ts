@@ -1,4 +1,4 @@
-import { createSlice, isFulfilled } from '@reduxjs/toolkit';
+import { createSlice, freeze, isFulfilled } from '@reduxjs/toolkit';
 
 import { DEFAULT_SETTINGS } from '../../services/settings';
 import type { Failure } from '../../types/failure';
@@ -44,7 +44,8 @@ export const dataSlice = createSlice({
         isOpen: true,
         openFailure: null,
         settings,
-        results,
+        // Immer leaves a frozen object alone, instead of walking thousands of daily values.
+        results: freeze(results),
       }));
   },
 });

@@ -1,6 +1,6 @@
 import { US_FORMATTER } from '../../../dev/testing/createTestHistory';
 import { TODAY, YESTERDAY } from '../../../dev/testing/testDates';
-import { describeSpan, describeZScore } from '../metricText';
+import { formatBaselineValue, formatScoreValue, describeSpan, describeZScore } from '../metricText';
 
 describe('describeSpan', () => {
   it.each([
@@ -25,5 +25,14 @@ describe('describeZScore', () => {
     [0.049, 'Right at your usual'],
   ])('describes z %d as "%s"', (z, expectedText) => {
     expect(describeZScore(US_FORMATTER, z)).toBe(expectedText);
+  });
+});
+
+describe('a differing score whose value rounds to its baseline value', () => {
+  it('gains a digit in both values', () => {
+    const score = { metric: 'restingHeartRate', state: 'higher', value: 60.4, baselineValue: 59.6 };
+
+    expect(formatScoreValue(US_FORMATTER, score, '7d')).toBe('60.4\u00A0bpm');
+    expect(formatBaselineValue(US_FORMATTER, score)).toBe('59.6\u00A0bpm');
   });
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isDifferent } from '../../../analysis/scoring/classification';
-import { evaluateDimension } from '../../../analysis/scoring/dimensionState';
+import { scoreDimension } from '../../../analysis/scoring/dimensionState';
 import { ChartLabel } from '../../../components/charts/ChartLabel';
 import { Touchable } from '../../../components/common/Touchable';
 import { describeDayNote, getDayNote } from '../../../components/context/dayNoteEdits';
@@ -31,11 +31,11 @@ export function CalendarDay({ view, date, onPress }: CalendarDayProps): ReactEle
     );
   }
 
-  const states = history.dimensions.map((dimension) =>
-    evaluateDimension(history, dimension, 'today', date),
+  const scores = history.dimensions.flatMap(
+    (dimension) => scoreDimension(history, dimension, 'today', date) ?? [],
   );
-  const isScored = states.some(({ z }) => z !== null);
-  const differingCount = states.filter(({ state }) => isDifferent(state)).length;
+  const isScored = scores.length > 0;
+  const differingCount = scores.filter(({ state }) => isDifferent(state)).length;
   const note = getDayNote(notes, date);
   const isSelected = date === view.date;
   const outcome = isScored

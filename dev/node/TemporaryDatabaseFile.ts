@@ -3,9 +3,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import type { Database, DatabaseFile } from '../../src/types/dependencies';
-import { createNodeDatabaseFile } from '../node/createNodeDatabaseFile';
+import { createNodeDatabaseFile } from './createNodeDatabaseFile';
 
-/** A real database file in a directory of its own, for tests of its bytes. */
+/** A real database file in a directory of its own, for tests of its bytes and for the benchmark. */
 export class TemporaryDatabaseFile implements DatabaseFile {
   private readonly directory = mkdtempSync(join(tmpdir(), 'selfsame-'));
   readonly path = join(this.directory, 'selfsame.db');
