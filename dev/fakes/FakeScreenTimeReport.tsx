@@ -34,8 +34,8 @@ export function FakeScreenTimeReport({
       <View style={[style, styles.report]}>
         <EmptyState
           icon="timer-sand-empty"
-          title="No screen time recorded"
-          text="iOS has no usage for this period."
+          title="No screen time in this period"
+          text="If you expected some, check that App & Website Activity is on in Settings > Screen Time."
         />
       </View>
     );
@@ -46,9 +46,7 @@ export function FakeScreenTimeReport({
         <View>
           <Text color="textSecondary">Total, {formatter.formatDateRange(range)}</Text>
           <Text variant="value">{formatDuration(dailyTotal * dayCount)}</Text>
-          <Text color="textSecondary">
-            {dayCount > 1 ? `${formatDuration(dailyTotal)} a day` : 'So far'}
-          </Text>
+          {dayCount > 1 && <Text color="textSecondary">{formatDuration(dailyTotal)} a day</Text>}
         </View>
       </Card>
       <View style={styles.apps}>

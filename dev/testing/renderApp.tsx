@@ -12,17 +12,6 @@ import type { Scenario } from '../scenarios/steps';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-export function renderEnvironment(
-  environment: FakeEnvironment,
-  overrides: Partial<AppDependencies> = {},
-): void {
-  render(
-    <App
-      dependencies={{ ...createFakeDependencies(environment, () => undefined), ...overrides }}
-    />,
-  );
-}
-
 /** Renders the whole app on real SQLite, as at a launch. */
 export async function renderApp(
   scenario: ScenarioName | Scenario,
@@ -30,7 +19,11 @@ export async function renderApp(
 ): Promise<FakeEnvironment> {
   const environment = createFakeEnvironment(createNodeDatabaseFile().open);
   await (typeof scenario === 'string' ? SCENARIOS[scenario] : scenario)(environment);
-  renderEnvironment(environment, overrides);
+  render(
+    <App
+      dependencies={{ ...createFakeDependencies(environment, () => undefined), ...overrides }}
+    />,
+  );
   return environment;
 }
 
@@ -56,7 +49,7 @@ export async function press(...names: (string | RegExp)[]): Promise<void> {
 }
 
 export function selectPeriod(name: string): void {
-  fireEvent.press(screen.getByRole('tab', { name }));
+  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 export function setSwitch(name: string, isOn: boolean): void {

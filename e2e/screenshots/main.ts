@@ -31,7 +31,7 @@ async function saveState(
         path.join(README_DIRECTORY, `${name}.png`),
       );
     }
-    console.log(name, ...app.violations);
+    console.log(name);
   } catch (error) {
     console.error(`State "${name}" was not captured: ${String(error)}`, ...app.violations);
     process.exitCode = 1;

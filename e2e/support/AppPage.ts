@@ -63,7 +63,7 @@ export class AppPage {
   }
 
   selectPeriod(name: string): Promise<void> {
-    return this.page.getByRole('tab', { name }).click();
+    return this.press(name);
   }
 
   toggleSwitch(name: string): Promise<void> {

@@ -135,7 +135,7 @@ export const SCREEN_STATES = {
   'screen-time-report': ['screenTimeConnected', 'Most used', selectWeek, openReport],
   'screen-time-report-empty': [
     'screenTimeNoApps',
-    'No screen time recorded',
+    'No screen time in this period',
     connectScreenTime,
     press('Open the report'),
   ],

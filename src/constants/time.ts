@@ -2,3 +2,4 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 86_400_000;
 export const DAY_MINUTES = 1440;
+export const WEEK_DAYS = 7;

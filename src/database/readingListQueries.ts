@@ -1,3 +1,4 @@
+import { MAXIMUM_READING_DURATION_MS } from '../constants/analysis';
 import type { Database } from '../types/dependencies';
 import type { ListedReading, ReadingFilter } from '../types/reading';
 import { getWallMidnight, shiftDate } from '../utils/localDate';
@@ -11,9 +12,13 @@ function getWallBounds({ from, to }: ReadingFilter): [start: number, end: number
   ];
 }
 
-/** Parameter 1 is the type. Separate statements let SQLite choose the index that fits. */
-function getTypeCondition({ type }: ReadingFilter): string {
-  return type ? 'type = ?1' : '?1 IS NULL';
+/**
+ * Parameter 1 is the type and 2 the start of the range. A reading that begins earlier and runs into
+ * the range is included, since it can be part of that date's value.
+ */
+function getLowerCondition({ type }: ReadingFilter): string {
+  return `${type ? 'type = ?1' : '?1 IS NULL'} AND wall_start >= ?2 - ${MAXIMUM_READING_DURATION_MS}
+          AND (wall_start >= ?2 OR wall_end > ?2)`;
 }
 
 /** Newest first, by the local time that the list shows. `after` is the previous page's last row. */
@@ -34,9 +39,8 @@ export async function listReadings(
             source_name AS sourceName, source_kind AS sourceKind, sleep_stage AS sleepStage,
             imported_at AS importedAt, wall_start AS wallStart, wall_end AS wallEnd
      FROM readings
-     WHERE ${getTypeCondition(filter)} AND wall_start >= ?
-       AND (wall_start, wall_end, rowid) < (?, ?, ?)
-     ORDER BY wall_start DESC, wall_end DESC, rowid DESC LIMIT ?`,
+     WHERE ${getLowerCondition(filter)} AND (wall_start, wall_end, rowid) < (?3, ?4, ?5)
+     ORDER BY wall_start DESC, wall_end DESC, rowid DESC LIMIT ?6`,
     [filter.type, start, ...upperBound, limit],
   );
   // A value that is not finite is stored as NULL.
@@ -46,7 +50,7 @@ export async function listReadings(
 export async function countReadings(database: Database, filter: ReadingFilter): Promise<number> {
   const [row] = await database.getAllAsync<{ rowCount: number }>(
     `SELECT count(*) AS rowCount FROM readings
-     WHERE ${getTypeCondition(filter)} AND wall_start >= ? AND wall_start < ?`,
+     WHERE ${getLowerCondition(filter)} AND wall_start < ?3`,
     [filter.type, ...getWallBounds(filter)],
   );
   return row?.rowCount ?? 0;

@@ -28,8 +28,8 @@ export interface ResultView extends TextContext {
   settings: Settings;
 }
 
-/** Importing takes about this share of a first refresh, and aggregating the rest. */
-const IMPORT_SHARE = 0.75;
+/** Importing takes about this fraction of a first refresh, and aggregating the rest. */
+const IMPORT_FRACTION = 0.75;
 
 export const selectSettings = (state: RootState): Settings => state.data.settings;
 export const selectResults = (state: RootState): Results | null => state.data.results;
@@ -41,7 +41,7 @@ export const selectHasReadings = (state: RootState): boolean =>
 export function selectRefreshFraction({ data, sync }: RootState): number {
   const types = listReadingTypes(data.settings.enabledTypes);
   const importFraction = mean(types, (type) => sync.progressByType[type]?.fraction ?? 0) ?? 0;
-  return IMPORT_SHARE * importFraction + (1 - IMPORT_SHARE) * sync.analysisFraction;
+  return IMPORT_FRACTION * importFraction + (1 - IMPORT_FRACTION) * sync.analysisFraction;
 }
 
 export const selectFormatter = createSelector(
@@ -90,7 +90,7 @@ export const selectResultView = createSelector(
     },
 );
 
-/** Why the last refresh fell short: its own failure, else that of the first type that failed. */
+/** Why the last refresh was incomplete: its own failure, else that of the first type that failed. */
 export const selectRefreshFailure = createSelector(
   [(state: RootState) => state.sync.failure, (state: RootState) => state.sync.importFailures],
   (failure, [first]): Failure | null => {

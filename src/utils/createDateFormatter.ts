@@ -38,7 +38,10 @@ export function createDateFormatter({ languageTag, uses24HourClock }: Locale): D
   );
 
   function formatDate(date: LocalDate, style: DateStyle): string {
-    return getFormat(style).format(getWallMidnight(date));
+    // A day stays on the line of its month.
+    return getFormat(style)
+      .format(getWallMidnight(date))
+      .replace(/(?<!,) /g, NO_BREAK_SPACE);
   }
 
   function formatDateRange({ from, to }: DateRange): string {

@@ -1,4 +1,5 @@
 import { METRICS } from '../constants/metrics';
+import { ALL_PERIODS, PERIODS } from '../constants/periods';
 import { NO_BREAK_SPACE } from '../constants/text';
 import type { MetricScore, Period } from '../types/analysis';
 import type { Metric } from '../types/metric';
@@ -32,7 +33,7 @@ export function formatScaledValue(formatter: Formatter, scale: MetricScale, valu
 }
 
 /** "a night" or "a day" for a total that stands for several days; otherwise empty. */
-export function describeRate(metric: Metric, period: Period): string {
+function describeRate(metric: Metric, period: Period): string {
   const { isTotal, span } = METRICS[metric];
   if (period === 'today' || !isTotal) return '';
   return span === 'night' ? 'a night' : 'a day';
@@ -41,10 +42,12 @@ export function describeRate(metric: Metric, period: Period): string {
 /** One more digit when the score differs but both values would round to the same number. */
 function getScorePrecision(formatter: Formatter, score: MetricScore): number {
   const { quantity } = METRICS[score.metric];
-  const readsAlike =
+  const hasEqualTexts =
     formatter.formatQuantity(quantity, score.value) ===
     formatter.formatQuantity(quantity, score.baselineValue);
-  return formatter.units[quantity].fractionDigits + Number(readsAlike && score.state !== 'usual');
+  return (
+    formatter.units[quantity].fractionDigits + Number(hasEqualTexts && score.state !== 'usual')
+  );
 }
 
 /** "6 h 04 min a night" */
@@ -90,6 +93,11 @@ export function describeSpan(context: TextContext, metric: Metric, date: LocalDa
 /** "2.1 spreads above your usual" */
 export function describeZScore(formatter: Formatter, z: number): string {
   if (Math.abs(z) < 0.05) return 'Right at your usual';
-  const spreads = `${formatter.formatNumber(Math.abs(z), 1)}${NO_BREAK_SPACE}spreads`;
+  // A size just under a threshold must not be rounded up to it.
+  const limits = ALL_PERIODS.map((period) => PERIODS[period].threshold).filter(
+    (threshold) => Math.abs(z) < threshold,
+  );
+  const size = Math.min(Math.abs(z), ...limits.map((threshold) => threshold - 0.1));
+  const spreads = `${formatter.formatNumber(size, 1)}${NO_BREAK_SPACE}spreads`;
   return `${spreads} ${z > 0 ? 'above' : 'below'} your usual`;
 }

@@ -151,7 +151,7 @@ describe('text of the Change Insight', () => {
     const cardioFitness = [...createSeries(40, 44), ...repeatValues(5, null)];
 
     expect(findInsight(analyzeValues({ cardioFitness }), '7d')?.text).toBe(
-      'Cardio fitness has been higher than your usual. The latest reading was 44.0\u00A0ml/(kg·min), on Jan 4.',
+      'Cardio fitness has been higher than your usual. The latest reading was 44.0\u00A0ml/(kg·min), on Jan\u00A04.',
     );
   });
 

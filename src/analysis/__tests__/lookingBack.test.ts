@@ -17,7 +17,7 @@ describe('a past date', () => {
 
     expect(findInsight(analyzeValues({ steps }, { date }), 'today')).toMatchObject({
       magnitude: 3,
-      text: 'Step count was higher than your usual on Tue, Jan 5.',
+      text: 'Step count was higher than your usual on Tue, Jan\u00A05.',
     });
   });
 
@@ -42,7 +42,7 @@ describe('a past date', () => {
     const steps = [...repeatValues(28, 10_000), ...repeatValues(8, 9000), ...laterDays];
 
     expect(findInsight(analyzeValues({ steps }, { date }), '7d')?.text).toBe(
-      'Step count was lower than your usual on 7 of the 7\u00A0days before Jan 5.',
+      'Step count was lower than your usual on 7 of the 7\u00A0days before Jan\u00A05.',
     );
   });
 

@@ -2,7 +2,7 @@
 import { range } from 'd3-array';
 
 import { METRICS } from '../../constants/metrics';
-import { PERIODS } from '../../constants/periods';
+import { WEEK_DAYS } from '../../constants/time';
 import type { MetricScore, Period } from '../../types/analysis';
 import type { DailyMetric } from '../../types/metric';
 import type { LocalDate } from '../../types/time';
@@ -19,13 +19,12 @@ import { getPeriodRange, scoreDay, scoreMetric } from '../scoring/metricScore';
 const COMPARISON_DAYS = 90;
 /** Shorter, since each day scores every metric of two dimensions while the sheet opens. */
 const COOCCURRENCE_COMPARISON_DAYS = 56;
-const WEEK_DAYS = PERIODS['7d'].dayCount;
 const COMPARISON_WEEKS = Math.floor(COMPARISON_DAYS / WEEK_DAYS);
 
 /** Being the highest of fewer days, weeks or readings than these says nothing. */
-const MINIMUM_RECORD_LENGTHS = { day: 7, week: 3, reading: 3 };
+const MINIMUM_COMPARISON_COUNTS = { day: 7, week: 3, reading: 3 };
 
-type Unit = keyof typeof MINIMUM_RECORD_LENGTHS;
+type Unit = keyof typeof MINIMUM_COMPARISON_COUNTS;
 
 /** `age` counts units back from the score. Lists of these run from the oldest to the newest. */
 interface EarlierValue {
@@ -33,7 +32,7 @@ interface EarlierValue {
   value: number;
 }
 
-function describeRecord(
+function describeExtremum(
   score: MetricScore,
   earlier: readonly EarlierValue[],
   unit: Unit,
@@ -42,10 +41,15 @@ function describeRecord(
   if (!oldest) return [];
   const match = earlier.findLast(({ value }) => (value - score.value) * Math.sign(score.z) >= 0);
   const length = match?.age ?? oldest.age + 1;
-  if (length < MINIMUM_RECORD_LENGTHS[unit]) return [];
+  if (length < MINIMUM_COMPARISON_COUNTS[unit]) return [];
   const extreme = score.z > 0 ? 'highest' : 'lowest';
-  // Without a match the record may be older than the values that Selfsame can compare.
+  // Without a match the extremum may be older than the values that Selfsame can compare.
   return [`Your ${extreme} in ${match ? '' : 'at least '}${formatCount(length, unit)}`];
+}
+
+/** "9 of your last 90 days were" */
+function describeMatchCount(matchCount: number, totalCount: number, unit: Unit): string {
+  return `${matchCount || 'None'} of your last ${formatCount(totalCount, unit)} ${matchCount > 1 ? 'were' : 'was'}`;
 }
 
 function describeFrequency(
@@ -53,12 +57,9 @@ function describeFrequency(
   earlier: readonly MetricScore[],
   unit: Unit,
 ): string[] {
-  if (earlier.length < MINIMUM_RECORD_LENGTHS[unit]) return [];
+  if (earlier.length < MINIMUM_COMPARISON_COUNTS[unit]) return [];
   const matchCount = earlier.filter(({ z }) => Math.abs(z) >= Math.abs(score.z)).length;
-  const total = `your last ${formatCount(earlier.length, unit)}`;
-  return [
-    `${matchCount || 'None'} of ${total} ${matchCount > 1 ? 'were' : 'was'} this far from usual`,
-  ];
+  return [`${describeMatchCount(matchCount, earlier.length, unit)} this far from usual`];
 }
 
 function listEarlierDays(history: History, { metric, date }: MetricScore): DailyMetric[] {
@@ -75,7 +76,7 @@ function describeDayRarity(history: History, score: MetricScore): string[] {
     earlier,
     getRangeEndingOn(shiftDate(score.date, -1), COMPARISON_DAYS),
   ).flatMap((day) => scoreDay(history, score.metric, day) ?? []);
-  return [...describeRecord(score, values, 'day'), ...describeFrequency(score, scores, 'day')];
+  return [...describeExtremum(score, values, 'day'), ...describeFrequency(score, scores, 'day')];
 }
 
 /** Compares with whole earlier weeks, since overlapping weeks would count one event many times. */
@@ -84,7 +85,7 @@ function describeWeekRarity(history: History, score: MetricScore, date: LocalDat
     const weekScore = scoreMetric(history, score.metric, '7d', shiftDate(date, -age * WEEK_DAYS));
     return weekScore ? { ...weekScore, age } : [];
   });
-  return [...describeRecord(score, weeks, 'week'), ...describeFrequency(score, weeks, 'week')];
+  return [...describeExtremum(score, weeks, 'week'), ...describeFrequency(score, weeks, 'week')];
 }
 
 /** Too few earlier months are stored to compare with, so this compares shares of days. */
@@ -109,7 +110,14 @@ function describeReadingRarity(history: History, score: MetricScore): string[] {
   );
   const latest = readings.pop() ?? score;
   const earlier = readings.map(({ value }, index) => ({ age: readings.length - index, value }));
-  return describeRecord({ ...score, value: latest.value }, earlier, 'reading');
+  if (earlier.length < MINIMUM_COMPARISON_COUNTS.reading) return [];
+  const matchCount = earlier.filter(
+    ({ value }) => (value - latest.value) * Math.sign(score.z) >= 0,
+  ).length;
+  return [
+    ...describeExtremum({ ...score, value: latest.value }, earlier, 'reading'),
+    `${describeMatchCount(matchCount, earlier.length, 'reading')} this ${score.z > 0 ? 'high' : 'low'}`,
+  ];
 }
 
 export function describeRarity(
@@ -144,7 +152,7 @@ export function describeCooccurrenceRarity(
       getDeviation(secondState, second.direction),
     ).length;
   });
-  if (sharedCounts.length < MINIMUM_RECORD_LENGTHS.day) return [];
+  if (sharedCounts.length < MINIMUM_COMPARISON_COUNTS.day) return [];
   const matchCount = sharedCounts.filter((count) => count > 0).length;
   return [
     `Before this period, the two appeared together on ${matchCount || 'none'} of your last ${formatCount(sharedCounts.length, 'day')}`,

@@ -46,8 +46,8 @@ export function listSourceChanges(
   // A source never seen before counts from its first day, when its effect is most surprising.
   const isNewSource = (run: SourceRun): boolean =>
     run === runs.at(-1) && run === runs.find(({ sourceId }) => sourceId === run.sourceId);
-  const lastingRuns = runs.filter((run) => run.dayCount >= MINIMUM_RUN_DAYS || isNewSource(run));
-  return pairs(lastingRuns)
+  const sustainedRuns = runs.filter((run) => run.dayCount >= MINIMUM_RUN_DAYS || isNewSource(run));
+  return pairs(sustainedRuns)
     .filter(
       ([previous, next]) => previous.sourceId !== next.sourceId && isInRange(next.date, range),
     )

@@ -30,7 +30,7 @@ export function listSharedDates(first: Deviation, second: Deviation): LocalDate[
   return first.dates.filter((date) => second.dates.includes(date));
 }
 
-export function describeDeviation({ dimension, direction }: Deviation): string {
+function describeDeviation({ dimension, direction }: Deviation): string {
   return `${direction} ${DIMENSIONS[dimension].noun}`;
 }
 

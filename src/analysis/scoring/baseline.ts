@@ -46,13 +46,22 @@ export function computeMedian(values: readonly number[]): number {
   return ((sorted[Math.floor(middle)] ?? 0) + (sorted[Math.ceil(middle)] ?? 0)) / 2;
 }
 
-function computeSpreadFloor(metric: Metric, values: readonly number[], center: number): number {
+function computeSpreadFloor(metric: Metric, values: readonly number[], median: number): number {
   const { minimumSpread = 0, relativeFloor } = METRICS[metric];
   if (relativeFloor === 'none') return minimumSpread;
   if (relativeFloor === 'nonZeroMedian') {
     return Math.max(minimumSpread, computeMedian(values.filter((value) => value > 0)));
   }
-  return Math.max(minimumSpread, MINIMUM_SPREAD_FRACTION * Math.abs(center));
+  return Math.max(minimumSpread, MINIMUM_SPREAD_FRACTION * Math.abs(median));
+}
+
+type Distribution = Pick<Baseline, 'median' | 'mad' | 'robustSd'>;
+
+export function computeDistribution(metric: Metric, values: readonly number[]): Distribution {
+  const median = computeMedian(values);
+  const mad = computeMedian(values.map((value) => Math.abs(value - median)));
+  const robustSd = Math.max(MAD_TO_SD * mad, computeSpreadFloor(metric, values, median));
+  return { median, mad, robustSd };
 }
 
 export function computeBaseline(
@@ -62,26 +71,18 @@ export function computeBaseline(
   date: LocalDate,
 ): Baseline {
   const values = listBaselineDays(history, metric, period, date).map(({ value }) => value);
-  const center = computeMedian(values);
-  const mad = computeMedian(values.map((value) => Math.abs(value - center)));
-  return {
-    metric,
-    computedFor: date,
-    median: center,
-    mad,
-    robustSd: Math.max(MAD_TO_SD * mad, computeSpreadFloor(metric, values, center)),
-    daysUsed: values.length,
-    ready: values.length >= getBaselineMinimumDays(period),
-  };
+  const { median, mad, robustSd } = computeDistribution(metric, values);
+  const ready = values.length >= getBaselineMinimumDays(period);
+  return { metric, computedFor: date, median, mad, robustSd, daysUsed: values.length, ready };
 }
 
 /** Rounded to 9 decimals, so that floating-point error cannot move a value across a threshold. */
-export function computeZScore(value: number, baseline: Baseline): number {
+export function computeZScore(value: number, baseline: Distribution): number {
   return Math.round(((value - baseline.median) / baseline.robustSd) * 1e9) / 1e9;
 }
 
 /** The median ± 1 robust SD, within the values that the metric can take. */
-export function getBand({ metric, median: center, robustSd }: Baseline): [number, number] {
+export function getBand({ metric, median, robustSd }: Baseline): [number, number] {
   const maximum = METRICS[metric].quantity === 'percentage' ? 100 : Infinity;
-  return [Math.max(center - robustSd, 0), Math.min(center + robustSd, maximum)];
+  return [Math.max(median - robustSd, 0), Math.min(median + robustSd, maximum)];
 }

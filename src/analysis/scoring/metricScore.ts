@@ -50,7 +50,7 @@ export function scoreDay(history: History, metric: Metric, day: DailyMetric): Me
   return { metric, z, state, value, baselineValue: baseline.median, date, baseline, days };
 }
 
-export function listPeriodDays(
+function listPeriodDays(
   history: History,
   metric: Metric,
   period: Period,

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getDirection, isOutsideBand } from '../../analysis/scoring/classification';
 import { findOnDate } from '../../analysis/history/series';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, LIMITED_FONT_SCALE, radii, spacing } from '../../constants/theme';
+import { WEEK_DAYS } from '../../constants/time';
 import type { DayScore, Direction } from '../../types/analysis';
 import type { DateRange } from '../../types/time';
 import type { Formatter } from '../../utils/createFormatter';
@@ -12,7 +13,7 @@ import { formatCount } from '../../utils/text';
 import { Icon } from '../common/Icon';
 import { ChartLabel } from './ChartLabel';
 
-const WEEK_LENGTH = 7;
+const LABEL_WIDTH = 80;
 
 interface DayStripProps {
   range: DateRange;
@@ -32,12 +33,13 @@ export function DayStrip({
   formatter,
   label,
 }: DayStripProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const cells = listDates(range).map((date) => {
     const z = findOnDate(days, date)?.z;
     const isCounted = z !== undefined && isOutsideBand(z) && getDirection(z) === direction;
     return { date, isCounted, isMissing: z === undefined };
   });
-  const isWeek = cells.length <= WEEK_LENGTH;
+  const isWeek = cells.length <= WEEK_DAYS;
   const countedCount = cells.filter(({ isCounted }) => isCounted).length;
   const summary = `${label ?? 'Days'}: ${direction} than usual on ${countedCount} of ${formatCount(cells.length, 'day')}`;
 
@@ -49,7 +51,11 @@ export function DayStrip({
       style={[styles.strip, !label && styles.spaced]}
     >
       <View style={[styles.row, { gap: isWeek ? 6 : 2 }]}>
-        {label && <ChartLabel style={styles.label}>{label}</ChartLabel>}
+        {label && (
+          <ChartLabel style={{ width: LABEL_WIDTH * Math.min(fontScale, LIMITED_FONT_SCALE) }}>
+            {label}
+          </ChartLabel>
+        )}
         {cells.map(({ date, isCounted, isMissing }) => (
           <View
             key={date}
@@ -92,7 +98,7 @@ const styles = StyleSheet.create({
   spaced: { marginVertical: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   dates: { justifyContent: 'space-between', gap: 6 },
-  label: { width: 84 },
+
   cell: {
     flex: 1,
     alignItems: 'center',

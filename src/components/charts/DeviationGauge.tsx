@@ -9,8 +9,8 @@ const HEIGHT = 12;
 const DOT_RADIUS = 4.5;
 
 function getX(z: number): number {
-  const share = Math.max(-1, Math.min(1, z / MAXIMUM_DRAWN_Z));
-  return WIDTH / 2 + share * (WIDTH / 2 - DOT_RADIUS);
+  const fraction = Math.max(-1, Math.min(1, z / MAXIMUM_DRAWN_Z));
+  return WIDTH / 2 + fraction * (WIDTH / 2 - DOT_RADIUS);
 }
 
 interface DeviationGaugeProps {
@@ -19,7 +19,7 @@ interface DeviationGaugeProps {
   isEmphasized: boolean;
 }
 
-/** One radar axis laid flat. The text beside it says the same. */
+/** A horizontal version of one radar axis. The text beside it says the same. */
 export function DeviationGauge({ z, threshold, isEmphasized }: DeviationGaugeProps): ReactElement {
   const middle = HEIGHT / 2;
   return (

@@ -10,7 +10,7 @@ import type { TrendBand } from './TrendPlot';
 import type { ValueAxis } from './valueAxis';
 
 const HEIGHT = 96;
-const FLOOR_Y = HEIGHT - 12;
+const BOTTOM_ROW_Y = HEIGHT - 12;
 const INSET = 20;
 const DOT_PITCH = 8;
 const LABEL_WIDTH = 72;
@@ -33,11 +33,11 @@ export function DotPlot({
   summary,
 }: DotPlotProps): ReactElement {
   const [width, handleLayout] = useLayoutWidth();
-  const getShareX = (share: number): number => INSET + share * (width - 2 * INSET);
-  const getX = (entry: number): number => getShareX(axis.getShare(entry));
+  const getFractionX = (fraction: number): number => INSET + fraction * (width - 2 * INSET);
+  const getX = (entry: number): number => getFractionX(axis.getFraction(entry));
   const columns = groups(baselineValues.map(getX), (x) => Math.round(x / DOT_PITCH));
   const tallestColumn = max(columns, ([, column]) => column.length) ?? 1;
-  const rowPitch = Math.min(DOT_PITCH, (FLOOR_Y - DOT_PITCH) / tallestColumn);
+  const rowPitch = Math.min(DOT_PITCH, (BOTTOM_ROW_Y - DOT_PITCH) / tallestColumn);
 
   return (
     <View accessible role="img" aria-label={summary} onLayout={handleLayout} style={styles.plot}>
@@ -66,7 +66,7 @@ export function DotPlot({
                 <Circle
                   key={`${columnIndex}/${rowIndex}`}
                   cx={columnIndex * DOT_PITCH}
-                  cy={FLOOR_Y - rowIndex * rowPitch}
+                  cy={BOTTOM_ROW_Y - rowIndex * rowPitch}
                   r={3}
                   fill={colors.outline}
                 />
@@ -83,11 +83,11 @@ export function DotPlot({
             <Circle cx={getX(value)} cy={16} r={11} fill={colors.accentBorder} />
             <Circle cx={getX(value)} cy={16} r={5.5} fill={colors.text} />
           </Svg>
-          {axis.ticks.map(({ share, label }) => (
+          {axis.ticks.map(({ fraction, label }) => (
             <ChartLabel
-              key={share}
+              key={fraction}
               align="center"
-              style={[styles.tickLabel, { left: getShareX(share) - LABEL_WIDTH / 2 }]}
+              style={[styles.tickLabel, { left: getFractionX(fraction) - LABEL_WIDTH / 2 }]}
             >
               {label}
             </ChartLabel>

@@ -42,6 +42,6 @@ export function Legend({ symbol, text }: LegendProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', maxWidth: '100%', gap: spacing.sm },
   text: { flexShrink: 1 },
 });

@@ -114,11 +114,11 @@ export function TrendChart({
       </View>
       <View>
         <ChartLabel style={styles.widthTemplate}>{longestTickLabel}</ChartLabel>
-        {axis.ticks.map(({ share, label }) => (
+        {axis.ticks.map(({ fraction, label }) => (
           <ChartLabel
-            key={share}
+            key={fraction}
             align="right"
-            style={[styles.tickLabel, { top: getPlotY(share) - 9 }]}
+            style={[styles.tickLabel, { top: getPlotY(fraction) - 9 }]}
           >
             {label}
           </ChartLabel>

@@ -24,8 +24,8 @@ export interface TrendBand {
   high: number;
 }
 
-export function getPlotY(share: number): number {
-  return PLOT_INSET + (1 - share) * (PLOT_HEIGHT - 2 * PLOT_INSET - TAG_LANE_HEIGHT);
+export function getPlotY(fraction: number): number {
+  return PLOT_INSET + (1 - fraction) * (PLOT_HEIGHT - 2 * PLOT_INSET - TAG_LANE_HEIGHT);
 }
 
 interface TrendPlotProps {
@@ -47,7 +47,7 @@ export function TrendPlot({
 }: TrendPlotProps): ReactElement {
   const getX = (index: number): number =>
     PLOT_INSET + (index / (points.length - 1)) * (width - 2 * PLOT_INSET);
-  const getY = (value: number): number => getPlotY(axis.getShare(value));
+  const getY = (value: number): number => getPlotY(axis.getFraction(value));
   const hasValue = (index: number): boolean => (points[index]?.value ?? null) !== null;
   const linePath = points
     .map(({ value }, index) =>
@@ -99,13 +99,13 @@ export function TrendPlot({
 
   return (
     <Svg width={width} height={PLOT_HEIGHT}>
-      {axis.ticks.map(({ share }) => (
+      {axis.ticks.map(({ fraction }) => (
         <Line
-          key={share}
+          key={fraction}
           x1={0}
           x2={width}
-          y1={getPlotY(share)}
-          y2={getPlotY(share)}
+          y1={getPlotY(fraction)}
+          y2={getPlotY(fraction)}
           stroke={colors.divider}
         />
       ))}

@@ -3,7 +3,7 @@ export const RADAR_AXIS_COUNT = 6;
 /** The drawing clamps z at this size. */
 export const MAXIMUM_DRAWN_Z = 3;
 
-const BASELINE_RADIUS_SHARE = 0.6;
+const BASELINE_RADIUS_FRACTION = 0.6;
 
 export interface Point {
   x: number;
@@ -13,8 +13,8 @@ export interface Point {
 /** Relative to the centre. Axis 0 points up, and the axes run clockwise. */
 export function getRadarPoint(axisIndex: number, z: number, radius: number): Point {
   'worklet';
-  const share = Math.max(-1, Math.min(1, z / MAXIMUM_DRAWN_Z));
-  const distance = radius * (BASELINE_RADIUS_SHARE + share * (1 - BASELINE_RADIUS_SHARE));
+  const fraction = Math.max(-1, Math.min(1, z / MAXIMUM_DRAWN_Z));
+  const distance = radius * (BASELINE_RADIUS_FRACTION + fraction * (1 - BASELINE_RADIUS_FRACTION));
   const angle = (axisIndex * 2 * Math.PI) / RADAR_AXIS_COUNT;
   return { x: distance * Math.sin(angle), y: -distance * Math.cos(angle) };
 }

@@ -10,8 +10,8 @@ const HOUR_MINUTES = 60;
 
 export interface ValueAxis {
   /** Maps a stored value to 0 at the bottom of the axis and 1 at its top. */
-  getShare(value: number): number;
-  ticks: { share: number; label: string }[];
+  getFraction(value: number): number;
+  ticks: { fraction: number; label: string }[];
 }
 
 function countFractionDigits(values: readonly number[]): number {
@@ -48,9 +48,9 @@ export function buildValueAxis(
     return quantity === 'temperatureDifference' && tick > 0 ? `+${number}` : number;
   }
 
-  const getTickShare = (tick: number): number => (tick - low) / (high - low);
+  const getTickFraction = (tick: number): number => (tick - low) / (high - low);
   return {
-    getShare: (value) => getTickShare(convertValue(value)),
-    ticks: tickValues.map((tick) => ({ share: getTickShare(tick), label: formatTick(tick) })),
+    getFraction: (value) => getTickFraction(convertValue(value)),
+    ticks: tickValues.map((tick) => ({ fraction: getTickFraction(tick), label: formatTick(tick) })),
   };
 }

@@ -39,7 +39,7 @@ export function ConfirmationSheet({
   return (
     <BottomSheet
       isVisible={isVisible}
-      onClose={onClose}
+      onClose={() => !isPending && onClose()}
       title={title}
       footer={
         <>

@@ -10,7 +10,7 @@ interface DateRangeFieldsProps {
   onChange: (range: DateRange) => void;
 }
 
-/** Moving one end past the other takes the other along, so the range is never reversed. */
+/** When one end passes the other, both become that date, so the range is never reversed. */
 export function DateRangeFields({
   range,
   allowedRange,

@@ -17,13 +17,13 @@ interface PeriodControlProps {
 
 export function PeriodControl({ period, onChange, isPastDate }: PeriodControlProps): ReactElement {
   return (
-    <View role="tablist" style={styles.track}>
+    <View style={styles.track}>
       {ALL_PERIODS.map((option) => {
         const isSelected = option === period;
         return (
           <Touchable
             key={option}
-            role="tab"
+
             aria-selected={isSelected}
             style={styles.target}
             onPress={() => {

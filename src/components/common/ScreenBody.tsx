@@ -17,6 +17,8 @@ export function ScreenBody({ footer, refreshControl, children }: ScreenBodyProps
     <>
       <ScrollView
         indicatorStyle="white"
+        // Taps in a sheet pass through this view, which would only dismiss the keyboard.
+        keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[
           styles.content,

@@ -21,7 +21,9 @@ export function SwitchRow({ icon, title, isOn, onChange }: SwitchRowProps): Reac
         {title}
       </Text>
       <Switch
-        aria-label={title}
+        // Switch does not convert aria-label on iOS.
+        accessibilityLabel={title}
+        style={styles.switch}
         value={isOn}
         onValueChange={onChange}
         thumbColor={colors.text}
@@ -40,4 +42,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   title: { flex: 1 },
+  switch: { alignSelf: 'center' },
 });

@@ -42,7 +42,8 @@ function TypeRow({ type }: { type: ReadingType }): ReactElement {
   );
 }
 
-export function ImportProgress(): ReactElement {
+/** `isNested` is for a screen that has a title of its own. */
+export function ImportProgress({ isNested }: { isNested?: boolean }): ReactElement {
   const { enabledTypes, lookbackDays } = useAppSelector(selectSettings);
   const fraction = useAppSelector(selectRefreshFraction);
   const isAnalyzing = useAppSelector((state) => state.sync.analysisFraction > 0);
@@ -50,6 +51,7 @@ export function ImportProgress(): ReactElement {
   return (
     <>
       <PageIntro
+        isNested={isNested}
         title={isAnalyzing ? 'Finding your usual' : 'Reading your history'}
         text={`Up to ${lookbackDays} days from Apple Health. If you leave, it picks up where it stopped.`}
       />

@@ -1,12 +1,17 @@
 import { max } from 'd3-array';
 
 import { listScoredMetrics, METRICS } from '../../constants/metrics';
-import { NO_DATA_CHECK_PERMISSIONS } from '../../constants/text';
+
 import type { ResultView } from '../../store/selectors';
 import type { DimensionState, MetricScore } from '../../types/analysis';
 import { formatScoreValue } from '../../utils/metricText';
 import { capitalize } from '../../utils/text';
-import { findLatestReadingDay, getAvailability, hasOnlyTimeInBed } from './missingData';
+import {
+  findLatestReadingDay,
+  getAvailability,
+  hasOnlyTimeInBed,
+  UNAVAILABLE_TEXTS,
+} from './missingData';
 import { describeExpectedDate } from './periodText';
 import { describeValueTime } from './valueTime';
 
@@ -21,20 +26,15 @@ function summarizeScore(view: ResultView, score: MetricScore): string {
   return capitalize(words.filter(Boolean).join(' '));
 }
 
-function lacksPermissionOrReadings(view: ResultView, { dimension }: DimensionState): boolean {
-  const availabilities = listScoredMetrics(dimension).map((metric) =>
-    getAvailability(view, metric),
-  );
-  return availabilities.includes('noReadings') && !availabilities.includes('available');
-}
-
 function explainMissingData(view: ResultView, state: DimensionState): string {
   const metrics = listScoredMetrics(state.dimension);
   if (state.dimension === 'screenTime' && view.settings.screenTimeRevoked)
     return 'Access was turned off in iOS';
-  if (metrics.every((metric) => getAvailability(view, metric) === 'turnedOff'))
-    return 'Turned off in Settings';
-  if (lacksPermissionOrReadings(view, state)) return NO_DATA_CHECK_PERMISSIONS;
+  const availabilities = metrics.map((metric) => getAvailability(view, metric));
+  if (!availabilities.includes('available')) {
+    if (availabilities.includes('notImported')) return UNAVAILABLE_TEXTS.notImported;
+    return UNAVAILABLE_TEXTS[availabilities.includes('noReadings') ? 'noReadings' : 'turnedOff'];
+  }
   if (metrics.some((metric) => METRICS[metric].importType === 'sleep') && hasOnlyTimeInBed(view)) {
     return 'Only time in bed is recorded';
   }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { computeMedian } from '../../analysis/scoring/baseline';
+import { computeDistribution, computeZScore } from '../../analysis/scoring/baseline';
 import { DotPlot } from '../../components/charts/DotPlot';
 import { Legend } from '../../components/charts/Legend';
 import { buildValueAxis } from '../../components/charts/valueAxis';
@@ -20,10 +20,9 @@ const EXAMPLE_VALUE = 64;
 
 export function WorkedExample(): ReactElement {
   const formatter = useAppSelector(selectFormatter);
-  const center = computeMedian(BASELINE_VALUES);
-  const mad = computeMedian(BASELINE_VALUES.map((value) => Math.abs(value - center)));
-  const robustSd = MAD_TO_SD * mad;
-  const z = (EXAMPLE_VALUE - center) / robustSd;
+  const distribution = computeDistribution('restingHeartRate', BASELINE_VALUES);
+  const { median, mad, robustSd } = distribution;
+  const z = computeZScore(EXAMPLE_VALUE, distribution);
   const spreadText = formatter.formatNumber(robustSd, 1);
   const formatRate = (value: number): string => formatter.formatQuantity('heartRate', value);
 
@@ -33,7 +32,7 @@ export function WorkedExample(): ReactElement {
       <Text variant="heading">{describeZScore(formatter, z)}</Text>
       <DotPlot
         baselineValues={BASELINE_VALUES}
-        band={{ low: center - robustSd, median: center, high: center + robustSd }}
+        band={{ low: median - robustSd, median, high: median + robustSd }}
         value={EXAMPLE_VALUE}
         axis={buildValueAxis(
           [...BASELINE_VALUES, EXAMPLE_VALUE],
@@ -41,17 +40,17 @@ export function WorkedExample(): ReactElement {
           false,
           formatter,
         )}
-        summary={`Dot plot of ${BASELINE_VALUES.length} days around ${formatRate(center)}, with today at ${formatRate(EXAMPLE_VALUE)}.`}
+        summary={`Dot plot of ${BASELINE_VALUES.length} days around ${formatRate(median)}, with today at ${formatRate(EXAMPLE_VALUE)}.`}
       />
       <Legend symbol="band" text="The usual range: one spread either side" />
       <Text color="textSecondary">
         Each dot is one of {BASELINE_VALUES.length} earlier days. The middle one, the median, is{' '}
-        {formatRate(center)}. A typical day lies {formatRate(mad)} from it (the MAD), so one spread
+        {formatRate(median)}. A typical day lies {formatRate(mad)} from it (the MAD), so one spread
         is {formatter.formatNumber(MAD_TO_SD, 4)} × {mad} = {spreadText}. Today is{' '}
         {formatRate(EXAMPLE_VALUE)}:
       </Text>
       <Text variant="row" align="center">
-        z = ({EXAMPLE_VALUE} − {center}) ÷ {spreadText} = {formatter.formatNumber(z, 1)}
+        z = ({EXAMPLE_VALUE} − {median}) ÷ {spreadText} = {formatter.formatNumber(z, 1)}
       </Text>
     </Card>
   );

@@ -34,7 +34,8 @@ export function AllCollectedDataScreen(): ReactElement {
     if (!pages)
       return (
         <ActivityIndicator
-          aria-label="Loading readings"
+          accessible
+          accessibilityLabel="Loading readings"
           color={colors.accentText}
           style={styles.spinner}
         />

@@ -45,8 +45,10 @@ export function formatReadingTimes(
 ): string {
   const start = formatter.formatTime(getMinuteOfDay(wallStart));
   const end = formatter.formatTime(getMinuteOfDay(wallEnd));
-  if (Math.abs(wallEnd - wallStart) >= DAY_MS) {
-    return `${start} – ${formatter.formatDate(getWallDate(wallEnd), 'withYear')}, ${end}`;
+  const [startDate, endDate] = [getWallDate(wallStart), getWallDate(wallEnd)];
+  if (startDate !== endDate && Math.abs(wallEnd - wallStart) >= DAY_MS / 2) {
+    const isSameYear = endDate.slice(0, 4) === startDate.slice(0, 4);
+    return `${start} – ${formatter.formatDate(endDate, isSameYear ? 'short' : 'withYear')}, ${end}`;
   }
   if (start === end) return start;
   const [startClock, startMeridiem] = start.split(NO_BREAK_SPACE);

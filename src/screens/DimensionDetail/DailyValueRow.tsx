@@ -16,6 +16,7 @@ import type { Metric } from '../../types/metric';
 import type { LocalDate } from '../../types/time';
 import { describeDate, formatScaledValue, type MetricScale } from '../../utils/metricText';
 import { capitalize } from '../../utils/text';
+import { isCarriedValue } from './metricTrend';
 
 export const VALUE_COLUMN_WIDTH = 104;
 
@@ -45,10 +46,15 @@ function ValueCell({
   const score = isFinal && !METRICS[metric].isUnscored ? scoreDay(history, metric, day) : null;
   const direction = score && isOutsideBand(score.z) ? getDirection(score.z) : null;
   const value = formatScaledValue(formatter, scale, day.value);
-  const remark = isFinal ? direction : 'so far';
+  const runningText = isFinal ? null : 'so far';
+  const caption = isCarriedValue(metric, day) ? 'earlier reading' : runningText;
   return (
     <Touchable
-      aria-label={[`${METRICS[metric].label} ${describeDate(view, date)}: ${value}`, remark]
+      aria-label={[
+        `${METRICS[metric].label} ${describeDate(view, date)}: ${value}`,
+        direction,
+        caption,
+      ]
         .filter(Boolean)
         .join(', ')}
       onPress={() => openReadings(metric, { from: date, to: date })}
@@ -57,9 +63,9 @@ function ValueCell({
       <Text variant="label" color={direction ? 'accentText' : 'text'} align="right">
         {direction ? value + NO_BREAK_SPACE + DIRECTION_ARROWS[direction] : value}
       </Text>
-      {!isFinal && (
+      {caption && (
         <Text variant="caption" color="textSecondary">
-          so far
+          {caption}
         </Text>
       )}
     </Touchable>

@@ -1,18 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/common/Card';
 import { Chip } from '../../components/common/Chip';
-import { ChipRow } from '../../components/common/ChipRow';
+import { IconBadge } from '../../components/common/IconBadge';
 import { Text } from '../../components/common/Text';
 import { MetricHeader } from '../../components/results/MetricHeader';
-import { getAvailability, hasOnlyTimeInBed } from '../../components/results/missingData';
+import {
+  getAvailability,
+  hasOnlyTimeInBed,
+  UNAVAILABLE_TEXTS,
+} from '../../components/results/missingData';
 import { VARIATION_MINIMUM_NIGHTS, VARIATION_WINDOW_NIGHTS } from '../../constants/analysis';
+import { DIMENSIONS } from '../../constants/dimensions';
 import { METRICS } from '../../constants/metrics';
-import { NO_DATA_CHECK_PERMISSIONS } from '../../constants/text';
+import { colors, radii, spacing } from '../../constants/theme';
 import { useOpenReadings } from '../../hooks/useOpenReadings';
 import type { ResultView } from '../../store/selectors';
 import type { Metric } from '../../types/metric';
-import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '../../utils/text';
 import { CHART_DAYS } from './metricTrend';
 
@@ -39,24 +45,38 @@ export function EmptyMetricCard({
   const navigation = useNavigation();
   const openReadings = useOpenReadings();
   const availability = getAvailability(view, metric);
+  const { label, dimension } = METRICS[metric];
+  const isAvailable = availability === 'available';
 
-  if (availability === 'available') {
-    return (
-      <Card>
-        <MetricHeader metric={metric} onPress={() => openReadings(metric)} />
-        <Text color="textSecondary">{explainMissingValues(view, metric)}</Text>
-      </Card>
-    );
-  }
   return (
     <Card>
-      <Text variant="row">{METRICS[metric].label}</Text>
-      <Text color="textSecondary">
-        {availability === 'turnedOff' ? 'Turned off in Settings.' : NO_DATA_CHECK_PERMISSIONS}
-      </Text>
-      <ChipRow>
-        <Chip title="Adjust health types" onPress={() => navigation.navigate('HealthTypes')} />
-      </ChipRow>
+      {isAvailable ? (
+        <MetricHeader metric={metric} onPress={() => openReadings(metric)} />
+      ) : (
+        <Text variant="row">{label}</Text>
+      )}
+      <View style={styles.emptyPlot}>
+        <IconBadge name={DIMENSIONS[dimension].icon} tone="accent" />
+        <Text color="textSecondary" align="center">
+          {isAvailable ? explainMissingValues(view, metric) : UNAVAILABLE_TEXTS[availability]}
+        </Text>
+        {!isAvailable && (
+          <Chip title="Adjust health types" onPress={() => navigation.navigate('HealthTypes')} />
+        )}
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  emptyPlot: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+    padding: spacing.gutter,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.control,
+  },
+});

@@ -24,15 +24,20 @@ import { describeDate, describeZScore, formatScaledValue } from '../../utils/met
 import { capitalize, formatCount } from '../../utils/text';
 import { buildMetricTrend, CHART_DAYS } from './metricTrend';
 
+/** The chart's band is the latest day's, and an earlier day has a baseline of its own. */
 function describeComparison(
   view: ResultView,
   metric: Metric,
   day: DailyMetric | undefined,
+  isLatest: boolean,
 ): string {
   if (!day) return 'No value';
   if (METRICS[metric].isUnscored) return 'Shown, not compared';
   const score = scoreDay(view.history, metric, day);
-  return score ? describeZScore(view.formatter, score.z) : 'Still learning your usual';
+  return (
+    (score ? describeZScore(view.formatter, score.z) : 'Still learning your usual') +
+    (isLatest ? '' : ' then')
+  );
 }
 
 export function MetricCard({ view, metric }: { view: ResultView; metric: Metric }): ReactElement {
@@ -52,7 +57,7 @@ export function MetricCard({ view, metric }: { view: ResultView; metric: Metric 
   const hasShownValue = points.some(({ date, value }) => date === shownDate && value !== null);
   const shownDay =
     shownDate && hasShownValue ? findOnDate(history.series[metric], shownDate) : undefined;
-  const comparison = describeComparison(view, metric, shownDay);
+  const comparison = describeComparison(view, metric, shownDay, shownDate === latestDay?.date);
   const caption = shownDate
     ? [formatValueTime(view, metric, shownDate), describeDayNote(getDayNote(notes, shownDate))]
         .filter(Boolean)

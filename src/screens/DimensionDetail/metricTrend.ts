@@ -26,6 +26,10 @@ export interface MetricTrend {
   sourceChanges: SourceChange[];
 }
 
+export function isCarriedValue(metric: Metric, day: DailyMetric): boolean {
+  return METRICS[metric].isCarriedForward === true && day.sampleCount === 0;
+}
+
 /** Ends on the chosen date once that has a final value, else on the day before. */
 function getChartRange({ history, date, today }: ResultView, metric: Metric): DateRange {
   const day = findOnDate(history.series[metric], date);
@@ -66,7 +70,7 @@ export function buildMetricTrend(view: ResultView, metric: Metric): MetricTrend 
   return {
     points,
     latestDay,
-    runningDay: allDays.findLast((day) => !days.includes(day)),
+    runningDay: allDays.findLast((day) => !days.includes(day) && !isCarriedValue(metric, day)),
     baseline,
     scale: getMetricScale(metric, baseline?.ready ? baseline.median : null),
     sourceChanges,

@@ -11,26 +11,21 @@ import { DIMENSIONS } from '../../constants/dimensions';
 import { METRICS } from '../../constants/metrics';
 import { NOTHING_STANDS_OUT } from '../../constants/text';
 import type { ResultView } from '../../store/selectors';
+import type { Insight, MetricScore } from '../../types/analysis';
 import { capitalize } from '../../utils/text';
 import { ChangeEvidence } from './evidence/ChangeEvidence';
 import { listNamedScores } from './insightParts';
 
-export function ChangeInsightCard({ view }: { view: ResultView }): ReactElement {
-  const { result, period, date, formatter } = view;
+interface FindingCardProps {
+  view: ResultView;
+  insight: Insight;
+  score: MetricScore;
+}
+
+function FindingCard({ view, insight, score }: FindingCardProps): ReactElement {
+  const { period, date, formatter } = view;
   const [isEvidenceVisible, setIsEvidenceVisible] = useState(false);
   const closeEvidence = (): void => setIsEvidenceVisible(false);
-  const insight = result.insights.find(({ kind }) => kind === 'change');
-  const [score] = insight ? listNamedScores(result, insight) : [];
-
-  if (!insight || !score) {
-    return (
-      <Card>
-        <CardLabel icon="approximately-equal" title="Change Insight" />
-        <Text variant="heading">{NOTHING_STANDS_OUT}</Text>
-      </Card>
-    );
-  }
-
   const { dimension, isCarriedForward } = METRICS[score.metric];
   return (
     <>
@@ -57,5 +52,17 @@ export function ChangeInsightCard({ view }: { view: ResultView }): ReactElement 
         <ChangeEvidence view={view} insight={insight} onLeave={closeEvidence} />
       </BottomSheet>
     </>
+  );
+}
+
+export function ChangeInsightCard({ view }: { view: ResultView }): ReactElement {
+  const insight = view.result.insights.find(({ kind }) => kind === 'change');
+  const [score] = insight ? listNamedScores(view.result, insight) : [];
+  if (insight && score) return <FindingCard view={view} insight={insight} score={score} />;
+  return (
+    <Card>
+      <CardLabel icon="approximately-equal" title="Change Insight" />
+      <Text variant="heading">{NOTHING_STANDS_OUT}</Text>
+    </Card>
   );
 }

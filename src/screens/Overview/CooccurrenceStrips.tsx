@@ -5,7 +5,7 @@ import { DayStrip } from '../../components/charts/DayStrip';
 import { DIMENSIONS } from '../../constants/dimensions';
 import type { ResultView } from '../../store/selectors';
 import type { Insight } from '../../types/analysis';
-import { listInsightSides } from './insightParts';
+import { listInsightDimensions } from './insightParts';
 
 export function CooccurrenceStrips({
   view,
@@ -17,7 +17,7 @@ export function CooccurrenceStrips({
   const { result, period, date, formatter } = view;
   return (
     <>
-      {listInsightSides(result, insight).map(({ state, deviation }) => (
+      {listInsightDimensions(result, insight).map(({ state, deviation }) => (
         <DayStrip
           key={state.dimension}
           label={DIMENSIONS[state.dimension].label}

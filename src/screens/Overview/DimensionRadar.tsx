@@ -18,8 +18,8 @@ import type { ResultView } from '../../store/selectors';
 import type { DimensionState } from '../../types/analysis';
 import type { Dimension } from '../../types/metric';
 
-const RADIUS_SHARE_OF_WIDTH = 0.29;
-const RADIUS_SHARE_OF_HEIGHT = 0.145;
+const RADIUS_FRACTION_OF_WIDTH = 0.29;
+const RADIUS_FRACTION_OF_HEIGHT = 0.145;
 const LABEL_OFFSET = 22;
 /** A side label sits above or below its corner, so it can start this far inside the hexagon. */
 const SIDE_LABEL_OVERLAP = 12;
@@ -45,9 +45,11 @@ function AxisLabel({
   dimension: Dimension;
   state?: DimensionState;
   style: ViewStyle;
-}): ReactElement {
+}): ReactElement | null {
   const navigation = useNavigation();
   const canConnect = useDependencies().screenTimeSource !== null && !state;
+  if (!state && !canConnect) return null;
+
   const { label } = DIMENSIONS[dimension];
   const arrow = state && isDifferent(state.state) ? DIRECTION_ARROWS[state.state] : null;
   const suffix = arrow ?? (canConnect ? '+' : null);
@@ -57,7 +59,7 @@ function AxisLabel({
   return (
     <Touchable
       aria-label={canConnect ? `Connect ${label}` : `Open ${label}`}
-      disabled={!state && !canConnect}
+
       style={[styles.label, style]}
       onPress={() =>
         state
@@ -78,7 +80,10 @@ function AxisLabel({
 
 export function DimensionRadar({ view: { result, period } }: { view: ResultView }): ReactElement {
   const { width, height: windowHeight } = useWindowDimensions();
-  const radius = Math.min(width * RADIUS_SHARE_OF_WIDTH, windowHeight * RADIUS_SHARE_OF_HEIGHT);
+  const radius = Math.min(
+    width * RADIUS_FRACTION_OF_WIDTH,
+    windowHeight * RADIUS_FRACTION_OF_HEIGHT,
+  );
   const height = 2 * (radius + LABEL_OFFSET + spacing.md);
 
   const states = useMemo(
@@ -121,14 +126,14 @@ export function DimensionRadar({ view: { result, period } }: { view: ResultView 
 }
 
 const styles = StyleSheet.create({
-  // The side labels need the gutters too.
   radar: {
     alignItems: 'center',
-    marginHorizontal: -spacing.gutter,
+
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  drawing: { alignItems: 'center', justifyContent: 'center' },
+  // The side labels need the gutters too.
+  drawing: { marginHorizontal: -spacing.gutter, alignItems: 'center', justifyContent: 'center' },
   label: {
     position: 'absolute',
     justifyContent: 'center',

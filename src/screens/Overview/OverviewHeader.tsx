@@ -27,12 +27,7 @@ export function OverviewHeader({ view }: { view: ResultView | null }): ReactElem
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        <Text
-          role="heading"
-          variant="title"
-
-          style={styles.title}
-        >
+        <Text role="heading" variant="title" style={styles.title}>
           Overview
         </Text>
         <IconButton

@@ -28,7 +28,7 @@ export function OverviewResults({ view }: { view: ResultView }): ReactElement {
         isPastDate={date !== today}
         onChange={(selected) => dispatch(periodSelected(selected))}
       />
-      <RefreshFailureNotice />
+      <RefreshFailureNotice view={view} />
       <StaleDataNotice view={view} />
       <DimensionRadar view={view} />
       {isAnyScored ? <ChangeInsightCard view={view} /> : <UnscoredCard view={view} />}

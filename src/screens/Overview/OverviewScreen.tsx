@@ -12,7 +12,7 @@ import { selectIsRefreshing, selectRefreshFailure, selectResultView } from '../.
 import { OverviewHeader } from './OverviewHeader';
 import { OverviewResults } from './OverviewResults';
 
-/** Onboarded without results: the database was replaced, or did not come along to a new phone. */
+/** Onboarded without results: the database was replaced, or is missing after a restore. */
 function FirstLoad(): ReactElement {
   const refresh = useRefresh();
   const failure = useAppSelector((state) =>
@@ -21,7 +21,7 @@ function FirstLoad(): ReactElement {
   if (failure) return <FailureView failure={failure} onRetry={refresh} />;
   return (
     <ScreenBody>
-      <ImportProgress />
+      <ImportProgress isNested />
     </ScreenBody>
   );
 }

@@ -7,9 +7,11 @@ import { ResetDatabaseSheet } from '../../components/health/ResetDatabaseSheet';
 import { getFailureMessage } from '../../constants/failureMessages';
 import { READING_TYPES } from '../../constants/sourceTypes';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useDependencies } from '../../hooks/useDependencies';
 import { useRefresh } from '../../hooks/useRefresh';
-import { selectRefreshFailure } from '../../store/selectors';
+import { type ResultView, selectRefreshFailure } from '../../store/selectors';
 import type { ImportFailure } from '../../types/snapshot';
+import { getClockDate } from '../../utils/localDate';
 import { capitalize, formatList, uncapitalize } from '../../utils/text';
 
 const MAXIMUM_NAMED_TYPES = 3;
@@ -22,8 +24,13 @@ function describeFailedTypes(failures: readonly ImportFailure[]): string {
   return `${capitalize(formatList(names))} didn’t update. `;
 }
 
-export function RefreshFailureNotice(): ReactElement | null {
+export function RefreshFailureNotice({
+  view: { today, formatter },
+}: {
+  view: ResultView;
+}): ReactElement | null {
   const navigation = useNavigation();
+  const { clock } = useDependencies();
   const refresh = useRefresh();
   const failure = useAppSelector(selectRefreshFailure);
   const importFailures = useAppSelector((state) => state.sync.importFailures);
@@ -32,8 +39,12 @@ export function RefreshFailureNotice(): ReactElement | null {
 
   const message = getFailureMessage(failure);
   const failedTypes = failure.kind === 'health' ? describeFailedTypes(importFailures) : '';
+  const isOutdated = today !== getClockDate(clock, clock.getNow());
+  const resultDate = isOutdated
+    ? ` The results below are from ${formatter.formatDate(today, 'long')}.`
+    : '';
   return (
-    <Notice {...message} text={failedTypes + message.text}>
+    <Notice {...message} text={failedTypes + message.text + resultDate}>
       {failure.code === 'notRequested' ? (
         <Chip title="Review health types" onPress={() => navigation.navigate('HealthTypes')} />
       ) : (

@@ -62,7 +62,14 @@ export function UnscoredCard({ view }: { view: ResultView }): ReactElement {
     greatest(learning, ({ dayCount }) => dayCount);
 
   if (progress && date === today) {
-    const text = `Comparisons start after ${describeRequirement(view, progress)}, ${describeExpectedDate(view, progress, 'long')}.`;
+    const [requirement, start] = [
+      describeRequirement(view, progress),
+      describeExpectedDate(view, progress, 'long'),
+    ];
+    const text =
+      period === '30d'
+        ? `Comparisons start ${start}. They need ${requirement}.`
+        : `Comparisons start after ${requirement}, ${start}.`;
     return <LearningCard title="Getting to know your usual" text={text} progress={progress} />;
   }
   if (progress) {

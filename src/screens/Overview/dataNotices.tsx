@@ -36,7 +36,9 @@ export function StaleDataNotice({ view }: { view: ResultView }): ReactElement | 
 export function PhoneOnlyNotice({ view }: { view: ResultView }): ReactElement | null {
   const { series } = view.history;
   const lacksWearableData = WEARABLE_METRICS.every(
-    (metric) => series[metric].length === 0 && getAvailability(view, metric) !== 'turnedOff',
+    (metric) =>
+      series[metric].length === 0 &&
+      ['noReadings', 'available'].includes(getAvailability(view, metric)),
   );
   if (series.steps.length === 0 || !lacksWearableData) return null;
   return (

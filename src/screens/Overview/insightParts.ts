@@ -1,7 +1,7 @@
 import { type Deviation, getDeviation } from '../../analysis/insights/cooccurrenceInsight';
 import type { DimensionState, Insight, MetricScore, PeriodResult } from '../../types/analysis';
 
-export interface InsightSide {
+export interface InsightDimension {
   state: DimensionState;
   deviation: Deviation;
 }
@@ -14,7 +14,10 @@ export function listNamedScores({ dimensions }: PeriodResult, insight: Insight):
 }
 
 /** The dimensions that an insight is about, each with the side on which it differed. */
-export function listInsightSides({ dimensions }: PeriodResult, insight: Insight): InsightSide[] {
+export function listInsightDimensions(
+  { dimensions }: PeriodResult,
+  insight: Insight,
+): InsightDimension[] {
   return dimensions
     .filter(({ dimension }) => insight.dimensions.includes(dimension))
     .map((state, index) => ({

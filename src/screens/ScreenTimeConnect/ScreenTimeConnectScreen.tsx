@@ -24,6 +24,11 @@ const ILLUSTRATION_AXES: RadarAxis[] = [0.3, -0.2, 0.2, -0.3, 0.1, 2.2].map((z) 
   isEmphasized: z > 1,
 }));
 
+const REVOKED_AXES: RadarAxis[] = [
+  ...ILLUSTRATION_AXES.slice(0, -1),
+  { z: null, isEmphasized: false },
+];
+
 const INTROS = {
   disconnected: {
     title: 'Add Screen Time',
@@ -74,7 +79,11 @@ export function ScreenTimeConnectScreen(): ReactElement {
         }
       >
         <View style={styles.illustration}>
-          <RadarDrawing axes={ILLUSTRATION_AXES} radius={72} threshold={1} />
+          <RadarDrawing
+            axes={screenTimeRevoked ? REVOKED_AXES : ILLUSTRATION_AXES}
+            radius={72}
+            threshold={1}
+          />
         </View>
         <PageIntro {...(isActive ? INTROS.connected : inactiveIntro)} />
         <ListCard>

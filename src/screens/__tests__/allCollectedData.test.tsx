@@ -119,4 +119,19 @@ describe('All Collected Data', () => {
 
     expect(await screen.findByText('21 readings')).toBeOnTheScreen();
   });
+
+  it('includes a reading that starts on the evening before its date', async () => {
+    const { healthSource } = await renderOverview('highHeartRateToday');
+    const [sample] = healthSource.listSamples('restingHeartRate');
+    const [start, end] = [
+      Date.parse('2027-01-08T23:57-05:00'),
+      Date.parse('2027-01-09T21:40-05:00'),
+    ];
+    healthSource.addSamples('restingHeartRate', [{ ...sample, id: 'overnight', start, end }]);
+    await pullToRefresh();
+
+    await press('Open Heart', /^Resting heart rate yesterday/);
+
+    expect(await screen.findByText(/^11:57 PM – Jan 9, 9:40 PM/)).toBeOnTheScreen();
+  });
 });

@@ -104,4 +104,12 @@ describe('Dimension Detail', () => {
       screen.getAllByText(/^Source changed on Dec 29, from .Apple Watch. to .Apple Watch Ultra.$/),
     ).toHaveLength(2);
   });
+
+  it('does not show a carried cardio fitness as a running value', async () => {
+    await renderOverview('overview');
+
+    await press('Open Activity', 'Fitness');
+
+    expect(screen.getByLabelText(/^Cardio fitness today: .*, earlier reading$/)).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { US_LOCALE } from '../../../dev/fakes/locales';
+import { SCENARIOS } from '../../../dev/scenarios';
+import { combineSteps } from '../../../dev/scenarios/steps';
 import { INVALID_VALUE_PATTERN } from '../../../dev/testing/bannedWords';
 import {
   press,
@@ -9,6 +11,7 @@ import {
   selectPeriod,
   waitForRefresh,
 } from '../../../dev/testing/renderApp';
+import { DAY_MS } from '../../constants/time';
 
 const STORED_INSIGHT = 'Resting heart rate was higher than your usual today.';
 
@@ -25,6 +28,14 @@ describe('a failed refresh', () => {
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(screen.getByText(STORED_INSIGHT)).toBeOnTheScreen();
+  });
+
+  it('dates the stored results when they are from an earlier day', async () => {
+    await renderApp(combineSteps(SCENARIOS.diskFull, ({ clock }) => clock.advance(3 * DAY_MS)));
+
+    expect(
+      await screen.findByText(/The results below are from Sunday, Jan 10\.$/),
+    ).toBeOnTheScreen();
   });
 
   it('clears its message after a successful retry', async () => {

@@ -45,7 +45,7 @@ describe('looking back', () => {
     await press(/^History/, /^Friday, Jan 8/, 'Open Heart');
 
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
-      text: /^Fri, Jan 8, 61.bpm/,
+      text: /^Fri, Jan.8, 61.bpm/,
     });
     expect(screen.queryByText(/66/)).toBeNull();
   });

@@ -113,4 +113,25 @@ describe('onboarding', () => {
 
     expect(await screen.findByRole('heading', { name: 'Overview' })).toBeOnTheScreen();
   });
+
+  it('does not blame permissions for a type that could not be read', async () => {
+    const { healthSource } = await renderApp('tenDays');
+    healthSource.queryErrors.set('sleep', 'locked');
+
+    await connectHealth();
+
+    expect(
+      await screen.findByLabelText('Sleep, No data, Not read from Health yet'),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps a declined type off when the types are chosen again', async () => {
+    await renderApp('healthDenied');
+    await openHealthPermission();
+    setSwitch('Sleep', false);
+
+    await press('Continue', 'Choose types again');
+
+    expect(screen.getByRole('switch', { name: 'Sleep' })).not.toBeChecked();
+  });
 });

@@ -6,11 +6,11 @@ const british = createDateFormatter({ ...US_LOCALE, languageTag: 'en-GB', uses24
 
 describe('formatDate', () => {
   it.each([
-    ['short', 'Jan 9'],
-    ['medium', 'Sat, Jan 9'],
-    ['long', 'Saturday, Jan 9'],
-    ['withYear', 'Jan 9, 2027'],
-    ['month', 'January 2027'],
+    ['short', 'Jan\u00A09'],
+    ['medium', 'Sat, Jan\u00A09'],
+    ['long', 'Saturday, Jan\u00A09'],
+    ['withYear', 'Jan\u00A09, 2027'],
+    ['month', 'January\u00A02027'],
     ['weekdayInitial', 'S'],
   ] as const)('writes the style %s as %s', (style, expectedText) => {
     expect(american.formatDate('2027-01-09', style)).toBe(expectedText);
@@ -19,9 +19,9 @@ describe('formatDate', () => {
 
 describe('formatDateRange', () => {
   it.each([
-    ['2027-01-09', '2027-01-09', 'Jan 9', '9 Jan'],
-    ['2027-01-03', '2027-01-09', 'Jan 3 – 9', '3 – 9 Jan'],
-    ['2026-12-11', '2027-01-09', 'Dec 11 – Jan 9', '11 Dec – 9 Jan'],
+    ['2027-01-09', '2027-01-09', 'Jan\u00A09', '9\u00A0Jan'],
+    ['2027-01-03', '2027-01-09', 'Jan\u00A03 – 9', '3 – 9\u00A0Jan'],
+    ['2026-12-11', '2027-01-09', 'Dec\u00A011 – Jan\u00A09', '11\u00A0Dec – 9\u00A0Jan'],
   ])("writes %s to %s in the region's order", (from, to, expectedAmerican, expectedBritish) => {
     expect(american.formatDateRange({ from, to })).toBe(expectedAmerican);
     expect(british.formatDateRange({ from, to })).toBe(expectedBritish);

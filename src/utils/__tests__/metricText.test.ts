@@ -6,10 +6,10 @@ describe('describeSpan', () => {
   it.each([
     ['restingHeartRate', TODAY, 'today'],
     ['steps', YESTERDAY, 'yesterday'],
-    ['steps', '2027-01-08', 'on Fri, Jan 8'],
+    ['steps', '2027-01-08', 'on Fri, Jan\u00A08'],
     ['sleepDuration', TODAY, 'last night'],
     ['sleepDuration', YESTERDAY, 'the night that ended yesterday'],
-    ['bloodOxygen', '2027-01-08', 'the night that ended on Fri, Jan 8'],
+    ['bloodOxygen', '2027-01-08', 'the night that ended on Fri, Jan\u00A08'],
     ['bedtimeVariation', TODAY, 'over the 7\u00A0nights to today'],
   ] as const)('describes %s on %s as "%s"', (metric, date, expectedText) => {
     expect(describeSpan({ formatter: US_FORMATTER, today: TODAY }, metric, date)).toBe(
@@ -34,5 +34,14 @@ describe('a differing score whose value rounds to its baseline value', () => {
 
     expect(formatScoreValue(US_FORMATTER, score, '7d')).toBe('60.4\u00A0bpm');
     expect(formatBaselineValue(US_FORMATTER, score)).toBe('59.6\u00A0bpm');
+  });
+});
+
+describe('a z just under a threshold', () => {
+  it.each([
+    [0.96, '0.9\u00A0spreads above your usual'],
+    [-1.46, '1.4\u00A0spreads below your usual'],
+  ])('writes %d without reaching the threshold', (z, expectedText) => {
+    expect(describeZScore(US_FORMATTER, z)).toBe(expectedText);
   });
 });

@@ -93,6 +93,7 @@ describe('the rarity of a longer period', () => {
 
     expect(getSentences('cardioFitness', values, '7d')).toEqual([
       'Your highest in at least 4 readings',
+      'None of your last 3 readings was this high',
     ]);
   });
 

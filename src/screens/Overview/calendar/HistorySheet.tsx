@@ -9,6 +9,7 @@ import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
 import { Text } from '../../../components/common/Text';
 import { spacing } from '../../../constants/theme';
+import { WEEK_DAYS } from '../../../constants/time';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { useSelectDate } from '../../../hooks/useSelectDate';
 import type { ResultView } from '../../../store/selectors';
@@ -16,7 +17,6 @@ import type { LocalDate } from '../../../types/time';
 import { fromSystemDate, listDates, shiftDate, toSystemDate } from '../../../utils/localDate';
 import { CalendarDay } from './CalendarDay';
 
-const WEEK_LENGTH = 7;
 const MAXIMUM_WEEK_COUNT = 6;
 
 interface MonthCalendarProps {
@@ -30,10 +30,10 @@ function MonthCalendar({ view, onSelect }: MonthCalendarProps): ReactElement {
   const [month, setMonth] = useState(() => startOfMonth(toSystemDate(view.date)));
   const [firstDate, lastDate] = [fromSystemDate(month), fromSystemDate(endOfMonth(month))];
   const gridStart = fromSystemDate(startOfWeek(month, { weekStartsOn }));
-  // Always six weeks, so the month buttons stay under the thumb.
+  // Always six weeks, so that the month buttons do not move.
   const dates = listDates({
     from: gridStart,
-    to: shiftDate(gridStart, MAXIMUM_WEEK_COUNT * WEEK_LENGTH - 1),
+    to: shiftDate(gridStart, MAXIMUM_WEEK_COUNT * WEEK_DAYS - 1),
   });
 
   return (
@@ -56,7 +56,7 @@ function MonthCalendar({ view, onSelect }: MonthCalendarProps): ReactElement {
         />
       </View>
       <View aria-hidden style={styles.grid}>
-        {dates.slice(0, WEEK_LENGTH).map((date) => (
+        {dates.slice(0, WEEK_DAYS).map((date) => (
           <ChartLabel key={date} align="center" style={styles.column}>
             {formatter.formatDate(date, 'weekdayInitial')}
           </ChartLabel>

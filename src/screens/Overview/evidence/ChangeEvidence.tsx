@@ -3,7 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { describeRarity } from '../../../analysis/evidence/rarity';
 import type { ResultView } from '../../../store/selectors';
 import type { Insight } from '../../../types/analysis';
-import { listInsightSides, listNamedScores } from '../insightParts';
+import { listInsightDimensions, listNamedScores } from '../insightParts';
 import { DimensionParts } from './DimensionParts';
 import { RarityCard } from './RarityCard';
 import { ScoreBasis, ScoreComparison } from './ScoreEvidence';
@@ -26,7 +26,7 @@ export function ChangeEvidence({ view, insight, onLeave }: EvidenceProps): React
           <ScoreBasis view={view} score={score} />
         </Fragment>
       ))}
-      {listInsightSides(result, insight).map(({ state }) => (
+      {listInsightDimensions(result, insight).map(({ state }) => (
         <DimensionParts key={state.dimension} state={state} formatter={formatter} />
       ))}
     </>

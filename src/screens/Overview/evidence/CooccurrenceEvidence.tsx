@@ -9,7 +9,7 @@ import { Text } from '../../../components/common/Text';
 import { DIMENSIONS } from '../../../constants/dimensions';
 import { formatList } from '../../../utils/text';
 import { CooccurrenceStrips } from '../CooccurrenceStrips';
-import { listInsightSides } from '../insightParts';
+import { listInsightDimensions } from '../insightParts';
 import type { EvidenceProps } from './ChangeEvidence';
 import { DimensionParts } from './DimensionParts';
 import { Fact } from './Fact';
@@ -22,7 +22,7 @@ export function CooccurrenceEvidence({
   onLeave,
 }: EvidenceProps): ReactElement | null {
   const { history, result, period, date, formatter } = view;
-  const [first, second] = listInsightSides(result, insight);
+  const [first, second] = listInsightDimensions(result, insight);
   if (!first || !second) return null;
   const sharedDates = listSharedDates(first.deviation, second.deviation).map((sharedDate) =>
     formatter.formatDate(sharedDate, 'short'),

@@ -16,7 +16,8 @@ export function describeBaselineDays(
   { history, period, formatter }: ResultView,
   { baseline }: MetricScore,
 ): string {
-  const range = getBaselineRange(period, baseline.computedFor);
+  const { from, to } = getBaselineRange(period, baseline.computedFor);
+  const range = { from: from < history.firstDate ? history.firstDate : from, to };
   const dates = listDates(range);
   const excludedCount = dates.filter((date) => history.excludedDates.has(date)).length;
   const missingCount = dates.length - excludedCount - baseline.daysUsed;
