@@ -1,6 +1,6 @@
-import type { InputWindow, WallInterval } from '../analysis/aggregation/inputWindows';
+import type { WallInterval } from '../analysis/aggregation/inputWindows';
 import type { Database } from '../types/dependencies';
-import type { Measurement, Reading, ReadingType, SleepStage, SourceKind } from '../types/reading';
+import type { Reading, ReadingType } from '../types/reading';
 import { insertRows } from './sql';
 
 const INSERT_COLUMNS = [
@@ -92,54 +92,4 @@ export async function deleteReadingsBefore(database: Database, wallTime: number)
   await database.runAsync('DELETE FROM readings WHERE wall_start < ?1 AND wall_end < ?1', [
     wallTime,
   ]);
-}
-
-type MeasurementRow = [
-  value: number | null,
-  start: number,
-  end: number,
-  startOffset: number,
-  endOffset: number,
-  sourceId: string,
-  sourceName: string,
-  sourceKind: SourceKind,
-  sleepStage: SleepStage | null,
-];
-
-function parseMeasurements(json: string): Measurement[] {
-  return (JSON.parse(json) as MeasurementRow[]).map((row) => ({
-    value: row[0] ?? NaN,
-    start: row[1],
-    end: row[2],
-    startOffset: row[3],
-    endOffset: row[4],
-    sourceId: row[5],
-    sourceName: row[6],
-    sourceKind: row[7],
-    sleepStage: row[8],
-  }));
-}
-
-/** One JSON text per type crosses the native boundary much faster than one object per row. */
-export async function loadMeasurements(
-  database: Database,
-  windows: readonly InputWindow[],
-): Promise<Map<ReadingType, Measurement[]>> {
-  const rows = await database.getAllAsync<{ type: ReadingType; json: string }>(
-    `WITH input_windows AS MATERIALIZED (
-       SELECT value ->> 'type' AS type, value ->> 'earliestStart' AS earliest_start,
-              value ->> 'start' AS window_start, value ->> 'end' AS window_end
-       FROM json_each(?)
-     )
-     SELECT type, (
-       SELECT json_group_array(json_array(value, start_at, end_at, start_offset, end_offset,
-                                          source_id, source_name, source_kind, sleep_stage))
-       FROM readings
-       WHERE readings.type = input_windows.type AND wall_start >= earliest_start
-         AND wall_start < window_end AND wall_end >= window_start
-     ) AS json
-     FROM input_windows`,
-    [JSON.stringify(windows)],
-  );
-  return new Map(rows.map(({ type, json }) => [type, parseMeasurements(json)]));
 }

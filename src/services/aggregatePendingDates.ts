@@ -3,12 +3,13 @@ import { groups } from 'd3-array';
 import { aggregateDate, AGGREGATIONS } from '../analysis/aggregation/aggregations';
 import { getInputWindow } from '../analysis/aggregation/inputWindows';
 import { type DailyMetricKey, replaceDailyMetrics } from '../database/dailyMetricRepository';
+import { loadMeasurements } from '../database/measurementQueries';
 import {
   addPendingDates,
   deletePendingDatesBefore,
   loadPendingDates,
 } from '../database/pendingDateRepository';
-import { loadMeasurements } from '../database/readingRepository';
+
 import { runTransaction } from '../database/sql';
 import type { DailyAggregate } from '../types/metric';
 import type { ReadingType } from '../types/reading';
