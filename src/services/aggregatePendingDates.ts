@@ -11,12 +11,50 @@ import {
 } from '../database/pendingDateRepository';
 
 import { runTransaction } from '../database/sql';
+import type { Database } from '../types/dependencies';
 import type { DailyAggregate } from '../types/metric';
 import type { ReadingType } from '../types/reading';
-import type { LocalDate } from '../types/time';
+import type { Instant, LocalDate } from '../types/time';
 import { shiftDate } from '../utils/localDate';
 import type { ServiceContext } from './serviceContext';
 import type { UpdateTime } from './updateTime';
+
+interface DateResult {
+  date: LocalDate;
+  /** The rows to replace, including those that no longer have a value. */
+  keys: DailyMetricKey[];
+  aggregates: DailyAggregate[];
+  /** A type with a reading in the future stays pending, so the reading counts once it has begun. */
+  stillPendingTypes: ReadingType[];
+}
+
+async function recomputeDate(
+  database: Database,
+  date: LocalDate,
+  pendingTypes: readonly ReadingType[],
+  now: Instant,
+): Promise<DateResult> {
+  const aggregations = AGGREGATIONS.filter(({ types }) =>
+    types.some((type) => pendingTypes.includes(type)),
+  );
+  const inputTypes = aggregations.flatMap(({ types }) => types);
+  const readingsByType = await loadMeasurements(
+    database,
+    inputTypes.map((type) => getInputWindow(type, date)),
+  );
+  return {
+    date,
+    keys: aggregations.flatMap(({ metrics }) =>
+      metrics.map((metric): DailyMetricKey => [date, metric]),
+    ),
+    aggregates: aggregations.flatMap((aggregation) =>
+      aggregateDate(aggregation, date, readingsByType, now),
+    ),
+    stillPendingTypes: inputTypes.filter((type) =>
+      readingsByType.get(type)?.some(({ start }) => start > now),
+    ),
+  };
+}
 
 /** Recomputes the daily values of each pending date, holding one date's readings at a time. */
 export async function aggregatePendingDates(
@@ -27,34 +65,28 @@ export async function aggregatePendingDates(
   const pendingByDate = groups(await loadPendingDates(database, today), ({ date }) => date);
   if (pendingByDate.length === 0) return;
 
-  const keys: DailyMetricKey[] = [];
-  const aggregates: DailyAggregate[] = [];
-  // A date with a reading in the future stays pending, so the reading counts once it has begun.
-  const stillPending: { type: ReadingType; date: LocalDate }[] = [];
-
-  for (const [index, [date, pending]] of pendingByDate.entries()) {
-    const aggregations = AGGREGATIONS.filter(({ types }) =>
-      pending.some(({ type }) => types.includes(type)),
-    );
-    const readingsByType = await loadMeasurements(
-      database,
-      aggregations.flatMap(({ types }) => types.map((type) => getInputWindow(type, date))),
+  const results: DateResult[] = [];
+  for (const [date, pending] of pendingByDate) {
+    results.push(
+      await recomputeDate(
+        database,
+        date,
+        pending.map(({ type }) => type),
+        now,
+      ),
     );
     context.throwIfCanceled();
-
-    for (const aggregation of aggregations) {
-      keys.push(...aggregation.metrics.map((metric): DailyMetricKey => [date, metric]));
-      aggregates.push(...aggregateDate(aggregation, date, readingsByType, now));
-    }
-    for (const [type, readings] of readingsByType) {
-      if (readings.some(({ start }) => start > now)) stillPending.push({ type, date });
-    }
-    context.onProgress({ stage: 'analysis', fraction: (index + 1) / pendingByDate.length });
+    context.onProgress({ stage: 'analysis', fraction: results.length / pendingByDate.length });
   }
 
   await runTransaction(database, async () => {
-    await replaceDailyMetrics(database, keys, aggregates);
+    await replaceDailyMetrics(
+      database,
+      results.flatMap(({ keys }) => keys),
+      results.flatMap(({ aggregates }) => aggregates),
+    );
     await deletePendingDatesBefore(database, shiftDate(today, 1));
-    for (const { type, date } of stillPending) await addPendingDates(database, [type], [date]);
+    for (const { date, stillPendingTypes } of results)
+      await addPendingDates(database, stillPendingTypes, [date]);
   });
 }
