@@ -64,7 +64,7 @@ export function TagEditor({
       <View style={styles.inputRow}>
         <TextInput
           aria-label="A tag of your own"
-          placeholder={`Up to ${MAXIMUM_TAG_LENGTH} characters`}
+          placeholder="e.g. Night shift"
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           keyboardAppearance="dark"

@@ -7,7 +7,6 @@ import { Legend } from '../../../components/charts/Legend';
 import { BottomSheet } from '../../../components/common/BottomSheet';
 import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
-import { Text } from '../../../components/common/Text';
 import { spacing } from '../../../constants/theme';
 import { WEEK_DAYS } from '../../../constants/time';
 import { useAppSelector } from '../../../hooks/storeHooks';
@@ -45,9 +44,15 @@ function MonthCalendar({ view, onSelect }: MonthCalendarProps): ReactElement {
           isDisabled={firstDate <= history.firstDate}
           onPress={() => setMonth(addMonths(month, -1))}
         />
-        <Text role="heading" variant="row" align="center" style={styles.monthTitle}>
+        <ChartLabel
+          role="heading"
+          variant="row"
+          color="text"
+          align="center"
+          style={styles.monthTitle}
+        >
           {formatter.formatDate(firstDate, 'month')}
-        </Text>
+        </ChartLabel>
         <IconButton
           icon="chevron-right"
           label="Next month"
