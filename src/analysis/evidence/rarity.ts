@@ -32,6 +32,11 @@ interface EarlierValue {
   value: number;
 }
 
+/** Whether `value` is at least as high as a higher score's value, or as low as a lower one's. */
+function isAsExtreme(value: number, score: MetricScore): boolean {
+  return (value - score.value) * Math.sign(score.z) >= 0;
+}
+
 function describeExtremum(
   score: MetricScore,
   earlier: readonly EarlierValue[],
@@ -39,7 +44,7 @@ function describeExtremum(
 ): string[] {
   const [oldest] = earlier;
   if (!oldest) return [];
-  const match = earlier.findLast(({ value }) => (value - score.value) * Math.sign(score.z) >= 0);
+  const match = earlier.findLast(({ value }) => isAsExtreme(value, score));
   const length = match?.age ?? oldest.age + 1;
   if (length < MINIMUM_COMPARISON_COUNTS[unit]) return [];
   const extreme = score.z > 0 ? 'highest' : 'lowest';
@@ -108,14 +113,12 @@ function describeReadingRarity(history: History, score: MetricScore): string[] {
   const readings = history.series[score.metric].filter(
     ({ date, sampleCount }) => date <= score.date && sampleCount > 0,
   );
-  const latest = readings.pop() ?? score;
+  const latest = { ...score, value: readings.pop()?.value ?? score.value };
   const earlier = readings.map(({ value }, index) => ({ age: readings.length - index, value }));
   if (earlier.length < MINIMUM_COMPARISON_COUNTS.reading) return [];
-  const matchCount = earlier.filter(
-    ({ value }) => (value - latest.value) * Math.sign(score.z) >= 0,
-  ).length;
+  const matchCount = earlier.filter(({ value }) => isAsExtreme(value, latest)).length;
   return [
-    ...describeExtremum({ ...score, value: latest.value }, earlier, 'reading'),
+    ...describeExtremum(latest, earlier, 'reading'),
     `${describeMatchCount(matchCount, earlier.length, 'reading')} this ${score.z > 0 ? 'high' : 'low'}`,
   ];
 }

@@ -13,32 +13,29 @@ import type { ResultView } from '../../store/selectors';
 import type { Metric } from '../../types/metric';
 import { getRangeEndingOn, listDates } from '../../utils/localDate';
 import { DailyValueRow, VALUE_COLUMN_WIDTH } from './DailyValueRow';
-import { buildMetricTrend, CHART_DAYS } from './metricTrend';
+import { CHART_DAYS, type MetricTrend } from './metricTrend';
 
 /** Above this font scale two value columns no longer fit. */
 const TWO_COLUMN_FONT_SCALE = 1.15;
 
 export function DailyValueList({
   view,
-  metrics,
+  trends,
 }: {
   view: ResultView;
-  metrics: readonly Metric[];
+  trends: readonly MetricTrend[];
 }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [chosenMetric, setChosenMetric] = useState<Metric | null>(null);
   const [noteSheet, setNoteSheet] = useState({ date: view.date, isVisible: false });
 
+  const metrics = trends.map(({ metric }) => metric);
   const hasMetricChips = metrics.length > (fontScale > TWO_COLUMN_FONT_SCALE ? 1 : 2);
   const chosenIndex = Math.max(
     metrics.findIndex((metric) => metric === chosenMetric),
     0,
   );
-  const shownMetrics = hasMetricChips ? metrics.slice(chosenIndex, chosenIndex + 1) : metrics;
-  const columns = shownMetrics.map((metric) => ({
-    metric,
-    scale: buildMetricTrend(view, metric).scale,
-  }));
+  const columns = hasMetricChips ? trends.slice(chosenIndex, chosenIndex + 1) : trends;
   const firstDate = min(metrics, (metric) => view.history.series[metric][0]?.date) ?? view.date;
   const dates = listDates(getRangeEndingOn(view.date, CHART_DAYS + 1))
     .filter((date) => date >= firstDate)
@@ -69,7 +66,7 @@ export function DailyValueList({
             <Chip
               key={metric}
               title={METRICS[metric].shortLabel}
-              isSelected={shownMetrics.includes(metric)}
+              isSelected={metric === metrics[chosenIndex]}
               onPress={() => setChosenMetric(metric)}
             />
           ))}

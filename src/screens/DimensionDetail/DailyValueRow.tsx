@@ -12,18 +12,14 @@ import { DIRECTION_ARROWS, MISSING_VALUE, NO_BREAK_SPACE } from '../../constants
 import { sizes, spacing } from '../../constants/theme';
 import { useOpenReadings } from '../../hooks/useOpenReadings';
 import type { ResultView } from '../../store/selectors';
-import type { Metric } from '../../types/metric';
 import type { LocalDate } from '../../types/time';
-import { describeDate, formatScaledValue, type MetricScale } from '../../utils/metricText';
+import { describeDate, formatScaledValue } from '../../utils/metricText';
 import { capitalize } from '../../utils/text';
-import { isCarriedValue } from './metricTrend';
+import { isCarriedValue, type MetricTrend } from './metricTrend';
 
 export const VALUE_COLUMN_WIDTH = 104;
 
-export interface ValueColumn {
-  metric: Metric;
-  scale: MetricScale;
-}
+type ValueColumn = Pick<MetricTrend, 'metric' | 'scale'>;
 
 function ValueCell({
   view,
@@ -100,8 +96,8 @@ export function DailyValueRow({
           </Text>
         )}
       </Touchable>
-      {columns.map((column) => (
-        <ValueCell key={column.metric} view={view} date={date} {...column} />
+      {columns.map(({ metric, scale }) => (
+        <ValueCell key={metric} view={view} metric={metric} scale={scale} date={date} />
       ))}
     </View>
   );

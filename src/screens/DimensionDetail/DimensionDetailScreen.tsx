@@ -18,7 +18,7 @@ import { DailyValueList } from './DailyValueList';
 import { DimensionNote } from './DimensionNote';
 import { EmptyMetricCard } from './EmptyMetricCard';
 import { MetricCard } from './MetricCard';
-import { hasChartValues } from './metricTrend';
+import { buildMetricTrend, hasChartValues } from './metricTrend';
 import { PeriodResultCard } from './PeriodResultCard';
 
 function isShown(view: ResultView, metric: Metric): boolean {
@@ -38,21 +38,24 @@ function DimensionContent({
 
   const state = view.result.dimensions.find((entry) => entry.dimension === dimension);
   const metrics = listMetrics(dimension).filter((metric) => isShown(view, metric));
-  const chartedMetrics = metrics.filter((metric) => hasChartValues(view, metric));
+  const trends = metrics
+    .filter((metric) => hasChartValues(view, metric))
+    .map((metric) => buildMetricTrend(view, metric));
   return (
     <>
-      {state && view.period !== 'today' && chartedMetrics.length > 0 && (
+      {state && view.period !== 'today' && trends.length > 0 && (
         <PeriodResultCard view={view} state={state} />
       )}
-      {metrics.map((metric) =>
-        chartedMetrics.includes(metric) ? (
-          <MetricCard key={metric} view={view} metric={metric} />
+      {metrics.map((metric) => {
+        const trend = trends.find((entry) => entry.metric === metric);
+        return trend ? (
+          <MetricCard key={metric} view={view} trend={trend} />
         ) : (
           <EmptyMetricCard key={metric} view={view} metric={metric} />
-        ),
-      )}
+        );
+      })}
       <DimensionNote view={view} dimension={dimension} />
-      {chartedMetrics.length > 0 && <DailyValueList view={view} metrics={chartedMetrics} />}
+      {trends.length > 0 && <DailyValueList view={view} trends={trends} />}
     </>
   );
 }

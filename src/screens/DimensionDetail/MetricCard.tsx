@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findOnDate } from '../../analysis/history/series';
@@ -22,7 +22,7 @@ import type { DailyMetric, Metric } from '../../types/metric';
 import type { LocalDate } from '../../types/time';
 import { describeDate, describeZScore, formatScaledValue } from '../../utils/metricText';
 import { capitalize, formatCount } from '../../utils/text';
-import { buildMetricTrend, CHART_DAYS } from './metricTrend';
+import { CHART_DAYS, type MetricTrend } from './metricTrend';
 
 /** The chart's band is the latest day's, and an earlier day has a baseline of its own. */
 function describeComparison(
@@ -40,15 +40,18 @@ function describeComparison(
   );
 }
 
-export function MetricCard({ view, metric }: { view: ResultView; metric: Metric }): ReactElement {
+export function MetricCard({
+  view,
+  trend,
+}: {
+  view: ResultView;
+  trend: MetricTrend;
+}): ReactElement {
+  const { metric, points, latestDay, runningDay, baseline, scale, sourceChanges } = trend;
   const { history, notes, formatter, today } = view;
   const { label, isTotal = false } = METRICS[metric];
   const openReadings = useOpenReadings();
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
-  const { points, latestDay, runningDay, baseline, scale, sourceChanges } = useMemo(
-    () => buildMetricTrend(view, metric),
-    [view, metric],
-  );
 
   const band = baseline?.ready ? getTrendBand(baseline) : null;
   const bandText = baseline?.ready ? describeBand(formatter, baseline, scale) : null;

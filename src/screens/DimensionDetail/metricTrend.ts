@@ -16,6 +16,7 @@ import { getMetricScale, type MetricScale } from '../../utils/metricText';
 export const CHART_DAYS = 30;
 
 export interface MetricTrend {
+  metric: Metric;
   points: TrendPoint[];
   /** The newest value that is not running. It is the one that Today scores, when Today can. */
   latestDay: DailyMetric | undefined;
@@ -68,6 +69,7 @@ export function buildMetricTrend(view: ResultView, metric: Metric): MetricTrend 
   });
 
   return {
+    metric,
     points,
     latestDay,
     runningDay: allDays.findLast((day) => !days.includes(day) && !isCarriedValue(metric, day)),

@@ -1,17 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { press, renderOverview, setSwitch, waitForRefresh } from '../../../dev/testing/renderApp';
+import { loadTableRows } from '../../../dev/testing/tableRows';
 
 async function countStoredRows({ databaseFile }) {
-  const database = await databaseFile.open();
-  const tables = await database.getAllAsync(
-    `SELECT name FROM sqlite_schema WHERE type = 'table'`,
-    [],
-  );
-  const rows = await Promise.all(
-    tables.map(({ name }) => database.getAllAsync(`SELECT 1 FROM ${name}`, [])),
-  );
-  return rows.flat().length;
+  return Object.values(await loadTableRows(await databaseFile.open())).flat().length;
 }
 
 async function setHeartRateEnabled(isOn) {
