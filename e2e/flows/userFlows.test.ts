@@ -32,14 +32,12 @@ testFlow('reads a day by dragging across a chart', 'highHeartRateToday', async (
 
 testFlow('scrolls through pages of steps with few rows mounted', 'learning', async (app) => {
   await app.press(/^Activity,/, 'Steps, Readings');
-  await app.page.getByRole('listitem').first().hover();
+  // The oldest date, which no scroll step can pass. FlashList also mounts headings off screen for
+  // a moment, so only the one above the list shows the position.
+  const oldestDate = app.page.getByTestId('top-date').getByText('Thursday, Dec 31');
 
-  for (let index = 0; index < 200 && (await app.getText('Tuesday, Jan 5').count()) === 0; index++) {
-    await app.page.mouse.wheel(0, 600);
-    await app.page.waitForTimeout(100);
-  }
+  await app.scrollListUntilVisible(oldestDate);
 
-  await app.expectText('Tuesday, Jan 5');
   assert((await app.page.getByRole('listitem').count()) < 60);
 });
 

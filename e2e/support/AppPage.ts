@@ -6,6 +6,7 @@ import { findChromium } from '../../scripts/findChromium';
 /** The first load waits for Metro to build the bundle. */
 const LOAD_TIMEOUT_MS = 300_000;
 const ACTION_TIMEOUT_MS = 30_000;
+const MAXIMUM_SCROLL_STEPS = 200;
 
 export function launchBrowser(): Promise<Browser> {
   return chromium.launch({ executablePath: findChromium() });
@@ -105,6 +106,16 @@ export class AppPage {
     await this.page.mouse.move(box.x + box.width - 4, y);
     await this.page.mouse.down();
     await this.page.mouse.move(box.x + box.width * share, y, { steps: 12 });
+  }
+
+  /** Scrolls the list down in steps. Rejects unless `target` becomes visible. */
+  async scrollListUntilVisible(target: Locator): Promise<void> {
+    await this.page.getByRole('listitem').first().hover();
+    for (let count = 0; count < MAXIMUM_SCROLL_STEPS && !(await target.isVisible()); count++) {
+      await this.page.mouse.wheel(0, 600);
+      await this.page.waitForTimeout(100);
+    }
+    await target.waitFor();
   }
 
   close(): Promise<void> {

@@ -41,14 +41,7 @@ export function AllCollectedDataScreen(): ReactElement {
         />
       );
     if (pages.totalCount > 0) {
-      return (
-        <ReadingList
-          readings={pages.readings}
-          now={now}
-          today={today}
-          onEndReached={loadNextPage}
-        />
-      );
+      return <ReadingList readings={pages.readings} now={now} onEndReached={loadNextPage} />;
     }
     const hasDates = filter.from !== null || filter.to !== null;
     return (

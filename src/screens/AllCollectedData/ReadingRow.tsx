@@ -20,8 +20,7 @@ import {
 
 interface ReadingRowProps {
   reading: ListedReading;
-  /** Set on the first row of a date. */
-  dateTitle: string | null;
+  isFirstOfDate: boolean;
   isLastOfDate: boolean;
   now: Instant;
   formatter: Formatter;
@@ -29,7 +28,7 @@ interface ReadingRowProps {
 
 export function ReadingRow({
   reading,
-  dateTitle,
+  isFirstOfDate,
   isLastOfDate,
   now,
   formatter,
@@ -37,42 +36,29 @@ export function ReadingRow({
   const { number, unit } = formatReadingValue(formatter, reading);
   const rejectionReason = findRejectionReason(reading.type, reading, now);
   return (
-    <View>
-      {dateTitle && (
-        <Text role="heading" variant="row" style={styles.dateTitle}>
-          {dateTitle}
-        </Text>
-      )}
-      <View
-        style={[
-          styles.card,
-          dateTitle !== null && styles.cardTop,
-          isLastOfDate && styles.cardBottom,
-        ]}
-      >
-        <View accessible role="listitem" style={[styles.row, dateTitle === null && styles.divided]}>
-          <Icon name={READING_TYPES[reading.type].icon} size={20} color="accentText" />
-          <View style={styles.content}>
-            <View style={styles.titleRow}>
-              <Text variant="label">{getReadingTitle(reading)}</Text>
-              <Text variant="row" color={rejectionReason ? 'textSecondary' : 'text'}>
-                {number}
-                {unit !== '' && (
-                  <Text variant="caption" color="textSecondary">
-                    {NO_BREAK_SPACE + unit}
-                  </Text>
-                )}
-              </Text>
-            </View>
-            <Text variant="caption" color="textSecondary">
-              {formatReadingTimes(formatter, reading)} · {formatSourceName(reading.sourceName)}
+    <View style={[styles.card, isFirstOfDate && styles.cardTop, isLastOfDate && styles.cardBottom]}>
+      <View accessible role="listitem" style={[styles.row, !isFirstOfDate && styles.divided]}>
+        <Icon name={READING_TYPES[reading.type].icon} size={20} color="accentText" />
+        <View style={styles.content}>
+          <View style={styles.titleRow}>
+            <Text variant="label">{getReadingTitle(reading)}</Text>
+            <Text variant="row" color={rejectionReason ? 'textSecondary' : 'text'}>
+              {number}
+              {unit !== '' && (
+                <Text variant="caption" color="textSecondary">
+                  {NO_BREAK_SPACE + unit}
+                </Text>
+              )}
             </Text>
-            {rejectionReason && (
-              <Text variant="caption" color="accentText">
-                {REJECTION_TEXTS[rejectionReason]}
-              </Text>
-            )}
           </View>
+          <Text variant="caption" color="textSecondary">
+            {formatReadingTimes(formatter, reading)} · {formatSourceName(reading.sourceName)}
+          </Text>
+          {rejectionReason && (
+            <Text variant="caption" color="accentText">
+              {REJECTION_TEXTS[rejectionReason]}
+            </Text>
+          )}
         </View>
       </View>
     </View>
@@ -80,7 +66,6 @@ export function ReadingRow({
 }
 
 const styles = StyleSheet.create({
-  dateTitle: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   card: { paddingHorizontal: spacing.lg, backgroundColor: colors.card },
   cardTop: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   cardBottom: {
@@ -88,8 +73,17 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  divided: { borderTopWidth: 1, borderTopColor: colors.divider },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    // On undivided rows too: FlashList ignores a height that is within a pixel of its estimate, and
+    // the translucent rows then overlap.
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
+  },
+  divided: { borderTopColor: colors.divider },
   content: { flex: 1 },
   titleRow: {
     flexDirection: 'row',

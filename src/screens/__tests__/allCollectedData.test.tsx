@@ -1,10 +1,17 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { FlashList } from '@shopify/flash-list';
 
 import { press, pullToRefresh, renderOverview } from '../../../dev/testing/renderApp';
 
 function getLoadedReadings() {
   return screen.UNSAFE_getByType(FlashList).props.data;
+}
+
+function scrollToRow(index) {
+  const rowHeight = 68;
+  fireEvent.scroll(screen.getByTestId('reading-list'), {
+    nativeEvent: { contentOffset: { x: 0, y: index * rowHeight + 1 } },
+  });
 }
 
 describe('All Collected Data', () => {
@@ -33,6 +40,31 @@ describe('All Collected Data', () => {
 
     expect(await screen.findByText('20 readings')).toBeOnTheScreen();
     expect(screen.queryByText('66 bpm')).toBeNull();
+  });
+
+  it('keeps the date of the top row above the list while scrolling', async () => {
+    await renderOverview('highHeartRateToday');
+    await press('All Collected Data');
+    await screen.findAllByRole('listitem');
+
+    scrollToRow(5);
+
+    expect(screen.getByTestId('top-date')).toHaveTextContent('Tuesday, Jan 5');
+  });
+
+  it('changes the date above the list when a refresh replaces the top row', async () => {
+    const { healthSource } = await renderOverview('highHeartRateToday');
+    await press('All Collected Data');
+    await screen.findAllByRole('listitem');
+
+    healthSource.deleteSample(
+      'restingHeartRate',
+      healthSource.listSamples('restingHeartRate').at(-1).id,
+    );
+    await pullToRefresh();
+
+    await screen.findByText('20 readings');
+    expect(screen.getByTestId('top-date')).toHaveTextContent('Saturday, Jan 9');
   });
 
   it('recomputes the daily value after a sample was deleted in Health', async () => {
