@@ -34,10 +34,8 @@ function describeComparison(
   if (!day) return 'No value';
   if (METRICS[metric].isUnscored) return 'Shown, not compared';
   const score = scoreDay(view.history, metric, day);
-  return (
-    (score ? describeZScore(view.formatter, score.z) : 'Still learning your usual') +
-    (isLatest ? '' : ' then')
-  );
+  if (!score) return isLatest ? 'Still learning your usual' : 'Your usual wasn’t known yet';
+  return describeZScore(view.formatter, score.z) + (isLatest ? '' : ' then');
 }
 
 export function MetricCard({

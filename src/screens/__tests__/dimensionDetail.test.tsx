@@ -32,6 +32,17 @@ describe('Dimension Detail', () => {
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^Yesterday, 60.bpm/ });
   });
 
+  it('says that an earlier day had no baseline yet', async () => {
+    await renderOverview('learning');
+    await press('Open Heart');
+
+    fireEvent(screen.getAllByRole('adjustable')[0], 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
+
+    expect(screen.getByText('Your usual wasn’t known yet')).toBeOnTheScreen();
+  });
+
   it('shows a running total as so far', async () => {
     await renderOverview('cooccurrence');
 
