@@ -3,7 +3,7 @@ import { deleteImportCursor, loadImportCursors } from '../database/importCursorR
 import { addPendingDates } from '../database/pendingDateRepository';
 import { deleteReadingsOfType } from '../database/readingRepository';
 import { runTransaction, truncateLog } from '../database/sql';
-import type { SourceType } from '../types/reading';
+import type { ReadingType, SourceType } from '../types/reading';
 import type { Snapshot } from '../types/snapshot';
 import { finishUpdate } from './finishUpdate';
 import { loadSnapshot } from './loadSnapshot';
@@ -11,11 +11,14 @@ import type { ServiceContext } from './serviceContext';
 import { updateSettings } from './settings';
 import { beginUpdate, listRetainedDates, type UpdateTime } from './updateTime';
 
-/** Each refresh runs this too, which completes a removal that was interrupted. */
+/**
+ * Returns the removed types. Each refresh runs this too, which completes a removal that was
+ * interrupted.
+ */
 export async function removeDisabledTypes(
   { database, settings }: ServiceContext,
   time: UpdateTime,
-): Promise<void> {
+): Promise<ReadingType[]> {
   const enabledTypes = listReadingTypes(settings.enabledTypes);
   const cursors = await loadImportCursors(database);
   const disabledTypes = ALL_READING_TYPES.filter(
@@ -28,6 +31,7 @@ export async function removeDisabledTypes(
       await addPendingDates(database, [type], listRetainedDates(time));
     });
   }
+  return disabledTypes;
 }
 
 /** A type that was turned off is removed here. The next refresh backfills one that was turned on. */

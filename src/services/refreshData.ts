@@ -1,5 +1,6 @@
 import { listReadingTypes } from '../constants/sourceTypes';
 import { createImportCursor, loadImportCursors } from '../database/importCursorRepository';
+import { truncateLog } from '../database/sql';
 import { HealthSourceError } from '../types/healthSource';
 import type { UnitPreferences } from '../types/locale';
 import type { ReadingType } from '../types/reading';
@@ -56,7 +57,7 @@ export async function refreshData(initialContext: ServiceContext): Promise<Refre
 
   const types = listReadingTypes(settings.enabledTypes);
   const time = await beginUpdate(initialContext);
-  await removeDisabledTypes(initialContext, time);
+  const removedTypes = await removeDisabledTypes(initialContext, time);
   const failures = await importHealthTypes(initialContext, types, time);
   const units = await readUnits(initialContext, types);
 
@@ -69,5 +70,7 @@ export async function refreshData(initialContext: ServiceContext): Promise<Refre
   }
 
   const context = await updateSettings(initialContext, { units, screenTimeRevoked });
-  return { ...(await finishUpdate(context, time)), failures };
+  const snapshot = await finishUpdate(context, time);
+  if (removedTypes.length > 0) await truncateLog(context.database);
+  return { ...snapshot, failures };
 }

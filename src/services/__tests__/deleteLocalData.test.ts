@@ -118,6 +118,19 @@ describe('a partial removal leaves no trace in the file or its write-ahead log',
     expect(findMarkers()).toEqual(['Travel', 'connection-']);
   });
 
+  it('of a type whose interrupted removal is completed by a refresh', async () => {
+    const app = await createUsedApp();
+    await app.services.refresh();
+    jest.spyOn(app.clock, 'getNow').mockImplementationOnce(() => {
+      throw new Error('Interrupted after the settings were saved');
+    });
+    await expect(app.services.setEnabledTypes(['sleep'])).rejects.toThrow('Interrupted');
+
+    await app.services.refresh();
+
+    expect(findMarkers()).toEqual(['Travel', 'connection-']);
+  });
+
   it('of Screen Time that is disconnected', async () => {
     const app = await createUsedApp();
     await app.services.refresh();
