@@ -11,6 +11,7 @@ export function createImportCursor(type: ImportType): ImportCursor {
   return {
     type,
     anchor: null,
+    anchorSavedAt: null,
     lastSync: null,
     lastSyncDate: null,
     authorizedFrom: null,
@@ -22,8 +23,8 @@ export function createImportCursor(type: ImportType): ImportCursor {
 
 export async function loadImportCursors(database: Database): Promise<ImportCursor[]> {
   const rows = await database.getAllAsync<CursorRow>(
-    `SELECT type, anchor, last_sync AS lastSync, last_sync_date AS lastSyncDate,
-            authorized_from AS authorizedFrom, generation,
+    `SELECT type, anchor, anchor_saved_at AS anchorSavedAt, last_sync AS lastSync,
+            last_sync_date AS lastSyncDate, authorized_from AS authorizedFrom, generation,
             needs_reconciliation AS needsReconciliation,
             EXISTS (SELECT 1 FROM readings WHERE readings.type = import_cursors.type) AS hasReadings
      FROM import_cursors`,
@@ -39,11 +40,13 @@ export async function loadImportCursors(database: Database): Promise<ImportCurso
 export async function saveImportCursor(database: Database, cursor: ImportCursor): Promise<void> {
   await database.runAsync(
     `INSERT OR REPLACE INTO import_cursors
-       (type, anchor, last_sync, last_sync_date, authorized_from, generation, needs_reconciliation)
-     VALUES (?, ?, ?, ?, ?, ?, ?)`,
+       (type, anchor, anchor_saved_at, last_sync, last_sync_date, authorized_from, generation,
+        needs_reconciliation)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       cursor.type,
       cursor.anchor,
+      cursor.anchorSavedAt,
       cursor.lastSync,
       cursor.lastSyncDate,
       cursor.authorizedFrom,

@@ -30,6 +30,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE import_cursors (
     type TEXT PRIMARY KEY,
     anchor TEXT,
+    anchor_saved_at INTEGER,
     last_sync INTEGER,
     last_sync_date TEXT,
     authorized_from INTEGER,

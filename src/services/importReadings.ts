@@ -21,8 +21,8 @@ import { getRetentionWallTime, type UpdateTime } from './updateTime';
 
 export const IMPORT_PAGE_SIZE = 2000;
 
-/** HealthKit discards deletion records after an unspecified time, so a longer gap re-reads. */
-const MAXIMUM_SYNC_GAP_MS = 14 * DAY_MS;
+/** HealthKit discards deletion records after an unspecified time, so an older anchor re-reads. */
+const MAXIMUM_ANCHOR_AGE_MS = 14 * DAY_MS;
 
 type ReadingCursor = ImportCursor & { type: ReadingType };
 
@@ -31,9 +31,7 @@ function isAnchorUsable(
   authorizedFrom: Instant | null,
   now: Instant,
 ): boolean {
-  // A read that is already a full one resumes, however long ago the last one finished.
-  const mayMissDeletions =
-    !cursor.needsReconciliation && now - (cursor.lastSync ?? now) > MAXIMUM_SYNC_GAP_MS;
+  const mayMissDeletions = now - (cursor.anchorSavedAt ?? now) > MAXIMUM_ANCHOR_AGE_MS;
   const isAccessWidened = (authorizedFrom ?? -Infinity) < (cursor.authorizedFrom ?? -Infinity);
   return cursor.anchor !== null && !mayMissDeletions && !isAccessWidened;
 }
@@ -121,7 +119,8 @@ async function readPages(
 
     anchor = page.newAnchor;
     const hasReturnedSample = cursor.anchor !== null || page.samples.length > 0;
-    if (hasReturnedSample) cursor = { ...cursor, anchor, hasReadings: true };
+    if (hasReturnedSample)
+      cursor = { ...cursor, anchor, anchorSavedAt: time.now, hasReadings: true };
     await commitPage(database, cursor, page.samples.map(mapReading), page.deletedIds);
 
     // Samples arrive in insertion order, which is close enough to date order for a progress bar.

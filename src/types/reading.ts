@@ -69,6 +69,8 @@ export interface ImportCursor {
   type: ImportType;
   /** Null until the type has returned a sample, and when it has to be read again. */
   anchor: string | null;
+  /** When `anchor` last advanced. Unlike `lastSync`, it stands still while access is denied. */
+  anchorSavedAt: Instant | null;
   /** When a read last reached its final page. */
   lastSync: Instant | null;
   /** The phone's date at `lastSync`. Only earlier dates are complete. */

@@ -80,6 +80,47 @@ describe('expired deletions', () => {
     expect(await listReadingIds(app)).toEqual(['steps-1', 'steps-3']);
   });
 
+  it('are found when access returns after weeks of refreshes without it', async () => {
+    const app = await createImportedApp({ steps });
+    app.healthSource.deniedTypes.add('steps');
+    app.healthSource.deleteSample('steps', 'steps-2');
+    for (let weekCount = 0; weekCount < 3; weekCount++) {
+      app.clock.advance(7 * DAY_MS);
+      await app.services.refresh();
+    }
+    app.healthSource.expireDeletions();
+    app.healthSource.deniedTypes.clear();
+
+    await app.services.refresh();
+
+    expect(await listReadingIds(app)).toEqual(['steps-1', 'steps-3']);
+  });
+
+  it('are found when a first import resumes after over 14 days', async () => {
+    const app = await createTestApp({ steps });
+    interceptQuery(app.healthSource, 'steps', 2, () =>
+      Promise.reject(new HealthSourceError('locked')),
+    );
+    await app.services.refresh();
+    app.healthSource.deleteSample('steps', 'steps-2');
+    app.healthSource.expireDeletions();
+    app.clock.advance(15 * DAY_MS);
+
+    await app.services.refresh();
+
+    expect(await listReadingIds(app)).toEqual(['steps-1', 'steps-3']);
+  });
+
+  it('cause no full read while new samples advance the anchor', async () => {
+    const app = await createImportedApp({ steps });
+    app.clock.advance(10 * DAY_MS);
+    app.healthSource.addSamples('steps', [createSample(300, '08:00', { date: '2027-01-19' })]);
+    await app.services.refresh();
+    app.clock.advance(10 * DAY_MS);
+
+    expect(await countFetchedSamples(app, 'steps')).toBe(0);
+  });
+
   it('cause no full read after a gap of 14 days', async () => {
     const app = await createImportedApp({ steps });
     app.clock.advance(14 * DAY_MS);
