@@ -111,7 +111,7 @@ export class AppPage {
   /** Scrolls the list down in steps. Rejects unless `target` becomes visible. */
   async scrollListUntilVisible(target: Locator): Promise<void> {
     await this.page.getByRole('listitem').first().hover();
-    for (let count = 0; count < MAXIMUM_SCROLL_STEPS && !(await target.isVisible()); count++) {
+    for (let index = 0; index < MAXIMUM_SCROLL_STEPS && !(await target.isVisible()); index++) {
       await this.page.mouse.wheel(0, 600);
       await this.page.waitForTimeout(100);
     }

@@ -69,7 +69,7 @@ export interface ImportCursor {
   type: ImportType;
   /** Null until the type has returned a sample, and when it has to be read again. */
   anchor: string | null;
-  /** When `anchor` last advanced. Unlike `lastSync`, it stands still while access is denied. */
+  /** When `anchor` last advanced. Unlike `lastSync`, it is unchanged while access is denied. */
   anchorSavedAt: Instant | null;
   /** When a read last reached its final page. */
   lastSync: Instant | null;

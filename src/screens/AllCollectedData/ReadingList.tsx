@@ -42,7 +42,7 @@ function DateSeparator({ leadingItem, trailingItem }: DateSeparatorProps): React
 export function ReadingList({ readings, now, onEndReached }: ReadingListProps): ReactElement {
   const formatter = useAppSelector(selectFormatter);
   const bottomInset = useSafeAreaInsets().bottom;
-  // An index, because FlashList reports no change when a refresh puts another reading there.
+  // An index, because FlashList reports no change when a refresh replaces the reading at it.
   const [topIndex, setTopIndex] = useState(0);
   const topReading = readings[topIndex] ?? readings.at(-1);
 

@@ -84,7 +84,7 @@ describe('expired deletions', () => {
     const app = await createImportedApp({ steps });
     app.healthSource.deniedTypes.add('steps');
     app.healthSource.deleteSample('steps', 'steps-2');
-    for (let weekCount = 0; weekCount < 3; weekCount++) {
+    for (let weekIndex = 0; weekIndex < 3; weekIndex++) {
       app.clock.advance(7 * DAY_MS);
       await app.services.refresh();
     }
